@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import { createHealthController } from '../controllers/healthController.js';
+
+export function createHealthRoutes({ pool }) {
+  return Router().get('/health', createHealthController({ pool }).getHealth);
+}
