@@ -41,10 +41,12 @@ export async function findLatestPosition(database, accountId) {
 }
 
 export async function listRowsAfterVersion(database, { accountId, version, limit }) {
+  // Given a constant LIMIT and stale statistics, as after a first upload, the planner sorts all the
+  // account's remaining rows for each page. A subquery hides the value, so it scans the index.
   const { rows } = await database.query(
     `SELECT table_name AS "table", version, data FROM sync_rows
      WHERE account_id = $1 AND version > $2
-     ORDER BY version LIMIT $3`,
+     ORDER BY version LIMIT (SELECT $3::integer)`,
     [accountId, version, limit],
   );
   return rows;

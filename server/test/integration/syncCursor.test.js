@@ -1,11 +1,21 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 import pg from 'pg';
+import { runInTransaction } from '../../src/config/database.js';
+import { pullItems } from '../../src/services/syncService.js';
 import { signIn } from '../helpers/accounts.js';
 import { assertError } from '../helpers/assertError.js';
 import { spawnScript } from '../helpers/processes.js';
 import { createItem, createItems, editItem } from '../helpers/syncItems.js';
 import { useTestServer } from '../helpers/testServer.js';
+
+async function countReadRows(client) {
+  const { rows } = await client.query(
+    `SELECT seq_tup_read + idx_tup_fetch AS row_count
+     FROM pg_stat_xact_user_tables WHERE relname = 'sync_rows'`,
+  );
+  return Number(rows[0].row_count);
+}
 
 describe('sync cursors', () => {
   const server = useTestServer();
@@ -103,6 +113,20 @@ describe('sync cursors', () => {
     ]);
 
     await assertError(requestPage(lastSyncAt), 409, 'stale_cursor');
+  });
+
+  it('reads only one page of a large account from the table', async () => {
+    for (let batchIndex = 0; batchIndex < 4; batchIndex += 1) {
+      await device.push(...createItems(500, 'trips'));
+    }
+
+    const readRowCount = await runInTransaction(server.pool, async client => {
+      const countBefore = await countReadRows(client);
+      await pullItems(client, device.account.id);
+      return (await countReadRows(client)) - countBefore;
+    });
+
+    assert.equal(readRowCount, 501);
   });
 
   it('runs as many queries for a page of 500 rows as for a page of one', async context => {
