@@ -147,9 +147,141 @@ paths:
         '204': { description: The message is sent. }
         default: { $ref: '#/components/responses/Error' }
 
+  /stations:
+    get:
+      operationId: listStations
+      summary: List the charging stations around a position
+      description: >-
+        A position with no imported station or street near it is 422 `outside_region`, where an
+        empty list means that nothing within the radius matches.
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+        - name: radiusKm
+          in: query
+          schema: { type: number, minimum: 0.001, maximum: 500, default: 10 }
+        - name: connector
+          in: query
+          # Clients encode a space as a plus sign.
+          allowReserved: true
+          schema: { $ref: '#/components/schemas/ConnectorType' }
+        - name: minKw
+          in: query
+          description: >-
+            With `connector`, that connector must reach the power. One without `kw` counts as 1.4,
+            7 or 50 kW by its `level`.
+          schema: { type: number, minimum: 0, maximum: 10000 }
+      responses:
+        '200':
+          description: The nearest 200 stations that match, nearest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                maxItems: 200
+                items: { $ref: '#/components/schemas/NearbyStation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /geocode/reverse:
+    get:
+      operationId: getAddress
+      summary: Describe a position
+      description: >-
+        The nearest address within 100 m, else a street within 250 m, else "Near" a town within
+        50 km, else 404 `address_not_found`.
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+      responses:
+        '200':
+          description: The description.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [address]
+                properties:
+                  address: { $ref: '#/components/schemas/Text' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /geocode/search:
+    get:
+      operationId: listPlaces
+      summary: Find addresses, streets and towns by text
+      description: '`lat` and `lng`, given together, rank nearer places higher.'
+      parameters:
+        - name: q
+          in: query
+          required: true
+          # Clients leave commas unencoded, and encode a space as a plus sign.
+          allowReserved: true
+          schema: { type: string, maxLength: 200 }
+        - { name: lat, in: query, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: lng, in: query, schema: { $ref: '#/components/schemas/Longitude' } }
+      responses:
+        '200':
+          description: At most 8 places, best first.
+          content:
+            application/json:
+              schema:
+                type: array
+                maxItems: 8
+                items: { $ref: '#/components/schemas/Place' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vin/{vin}:
+    get:
+      operationId: getVehicleModel
+      summary: Decode a VIN
+      description: A VIN that matches no model, or several, is 404 `vin_not_found`.
+      parameters:
+        - name: vin
+          in: path
+          required: true
+          schema: { type: string, pattern: '^[A-HJ-NPR-Za-hj-npr-z0-9]{17}$' }
+      responses:
+        '200':
+          description: The make, model and model year.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleModel' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /route:
+    post:
+      operationId: createRoute
+      summary: Find a driving route and the charging stations along it
+      description: >-
+        An end more than 2 km from an imported road is 422 `outside_region`, and ends that no road
+        connects are 422 `no_route`. A server without tiles, or with a full queue, answers 503
+        `routing_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [origin, destination]
+              properties:
+                origin: { $ref: '#/components/schemas/Position' }
+                destination: { $ref: '#/components/schemas/Position' }
+      responses:
+        '200':
+          description: The route.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Route' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer }
+
+  parameters:
+    Latitude:
+      { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+    Longitude:
+      { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
 
   responses:
     Error:
@@ -158,14 +290,15 @@ components:
         | --- | --- |
         | 400 | `invalid_request`, `invalid_json`, `invalid_code`, `invalid_cursor` |
         | 401 | `unauthorized` |
-        | 404 | `not_found` |
+        | 404 | `not_found`, `address_not_found`, `vin_not_found` |
         | 405 | `method_not_allowed` |
         | 409 | `stale_cursor` |
         | 413 | `body_too_large` |
         | 415 | `unsupported_media_type` |
+        | 422 | `outside_region`, `no_route` |
         | 429 | `rate_limited`, with `Retry-After` in seconds |
         | 500 | `internal_error` |
-        | 503 | `database_unavailable`, `mail_unavailable` |
+        | 503 | `database_unavailable`, `mail_unavailable`, `routing_unavailable` |
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
@@ -271,7 +404,7 @@ components:
         connectors:
           type: array
           maxItems: 5
-          items: { type: string, enum: [CCS, CHAdeMO, Type 2, J1772, Tesla] }
+          items: { $ref: '#/components/schemas/ConnectorType' }
         isDefault: { type: boolean }
         archived: { type: boolean }
         createdAt: { $ref: '#/components/schemas/Instant' }
@@ -390,6 +523,111 @@ components:
         updatedAt: { $ref: '#/components/schemas/Instant' }
         deletedAt: { $ref: '#/components/schemas/NullableInstant' }
 
+    ConnectorType: { type: string, enum: [CCS, CHAdeMO, Type 2, J1772, Tesla] }
+
+    Connector:
+      type: object
+      required: [type, kw, level]
+      properties:
+        type: { $ref: '#/components/schemas/ConnectorType' }
+        kw: { type: [number, 'null'] }
+        level: { type: [string, 'null'], enum: [level1, level2, dcFast, null] }
+
+    Station:
+      type: object
+      required:
+        [
+          id,
+          name,
+          operatorId,
+          operatorName,
+          address,
+          lat,
+          lng,
+          connector,
+          kw,
+          connectors,
+          attribution,
+        ]
+      properties:
+        id: { type: string }
+        name: { $ref: '#/components/schemas/Text' }
+        operatorId:
+          description: Open Charge Map's id; the primary one for a network that has several.
+          type: [integer, 'null']
+        operatorName: { $ref: '#/components/schemas/NullableText' }
+        address: { $ref: '#/components/schemas/NullableText' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        connector:
+          description: The type of the fastest connector.
+          oneOf: [{ $ref: '#/components/schemas/ConnectorType' }, { type: 'null' }]
+        kw: { type: [number, 'null'], description: The power of the fastest connector. }
+        connectors:
+          description: Fastest first. Empty if the source names no connector of a known type.
+          type: array
+          items: { $ref: '#/components/schemas/Connector' }
+        attribution: { type: string, description: The credit to show with the station. }
+
+    NearbyStation:
+      allOf:
+        - $ref: '#/components/schemas/Station'
+        - type: object
+          required: [distanceKm]
+          properties:
+            distanceKm: { type: number, description: In a straight line. }
+
+    RouteStation:
+      allOf:
+        - $ref: '#/components/schemas/Station'
+        - type: object
+          required: [distanceAlongRouteKm, detourKm]
+          properties:
+            distanceAlongRouteKm: { type: number }
+            detourKm:
+              description: >-
+                The extra driving, there and back, estimated as 2.6 times the straight-line distance
+                from the route.
+              type: number
+
+    Route:
+      type: object
+      required: [distanceKm, durationMinutes, polyline, stations]
+      properties:
+        distanceKm: { type: number }
+        durationMinutes: { type: number }
+        polyline: { type: string, description: An encoded polyline of precision 5. }
+        stations:
+          description: >-
+            The stations within 5 km of the route, in route order. Of more than 1,000, the fastest
+            of each connector type in each part of the route are kept.
+          type: array
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/RouteStation' }
+
+    Position:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+
+    Place:
+      type: object
+      required: [address, lat, lng]
+      properties:
+        address: { $ref: '#/components/schemas/Text' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+
+    VehicleModel:
+      type: object
+      required: [make, model, year]
+      properties:
+        make: { type: string }
+        model: { type: string }
+        year: { type: integer }
+
     Id:
       description: A lower-case UUID.
       type: string
@@ -416,6 +654,8 @@ components:
     Percentage: { type: integer, minimum: 0, maximum: 100 }
     NullablePercentage: { type: [integer, 'null'], minimum: 0, maximum: 100 }
     BatteryKwh: { type: number, exclusiveMinimum: 0 }
+    Latitude: { type: number, minimum: -90, maximum: 90 }
+    Longitude: { type: number, minimum: -180, maximum: 180 }
     NullableLatitude: { type: [number, 'null'], minimum: -90, maximum: 90 }
     NullableLongitude: { type: [number, 'null'], minimum: -180, maximum: 180 }
     NullableMinuteOfDay: { type: [integer, 'null'], minimum: 0, maximum: 1439 }

@@ -1,4 +1,5 @@
-import { cleanEnv, port } from 'envalid';
+import { fileURLToPath } from 'node:url';
+import { cleanEnv, port, str } from 'envalid';
 import { postgresUrl } from '../src/config/environment.js';
 import { onShutdownSignal } from '../src/utils/onShutdownSignal.js';
 import { createDatabase } from './database.js';
@@ -9,7 +10,14 @@ const environment = cleanEnv(process.env, {
     default: 'postgres://postgres:postgres@localhost:5432/wattmile_dev',
   }),
   PORT: port({ default: 3000 }),
+  ROUTING_TILES_DIRECTORY: str({ default: undefined }),
 });
+
+// An import removes the other builds in its directory, so each database has its own.
+function getDefaultTilesDirectory() {
+  const { pathname } = new URL(environment.DATABASE_URL);
+  return fileURLToPath(new URL(`../build/tiles${pathname}`, import.meta.url));
+}
 
 function exitWithMessage(message) {
   console.error(message);
@@ -39,7 +47,9 @@ await createDatabase(environment.DATABASE_URL).catch(exitOnDatabaseError);
 const server = await startDevServer({
   databaseUrl: environment.DATABASE_URL,
   port: environment.PORT,
+  tilesDirectory: environment.ROUTING_TILES_DIRECTORY ?? getDefaultTilesDirectory(),
   onMail: printMail,
+  onProgress: console.log,
 }).catch(exitOnPortConflict);
 onShutdownSignal(server.close);
 

@@ -10,6 +10,7 @@ import { createRateLimiter } from './middlewares/rateLimit.js';
 import { createRequestLogger } from './middlewares/requestLogger.js';
 import { createRoutes } from './routes/index.js';
 import { createSyncGuard } from './routes/syncRoutes.js';
+import { createRoutingEngine } from './routing/routingEngine.js';
 
 const FASTEST_COMPRESSION = {
   level: zlibConstants.Z_BEST_SPEED,
@@ -27,6 +28,7 @@ export function createApp({
   pool,
   mailer,
   logger,
+  routingTilesDirectory,
   trustedProxyCount = 0,
   rateLimits = RATE_LIMITS,
   shouldValidateResponses = false,
@@ -34,6 +36,7 @@ export function createApp({
   const dependencies = {
     pool,
     mailer,
+    routingEngine: createRoutingEngine(pool, routingTilesDirectory),
     authenticate: createAuthenticator(pool),
     limitRate: createRateLimiter(pool, rateLimits),
   };

@@ -16,7 +16,13 @@ const mailer = createMailer({
   supportEmail: environment.SUPPORT_EMAIL,
 });
 
-const app = createApp({ pool, mailer, logger, trustedProxyCount: environment.TRUST_PROXY });
+const app = createApp({
+  pool,
+  mailer,
+  logger,
+  routingTilesDirectory: environment.ROUTING_TILES_DIRECTORY,
+  trustedProxyCount: environment.TRUST_PROXY,
+});
 const httpServer = await startHttpServer(app, { host: environment.HOST, port: environment.PORT });
 const stopCleanupJob = startCleanupJob(pool, logger);
 

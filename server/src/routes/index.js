@@ -1,6 +1,7 @@
 import { createAccountRoutes } from './accountRoutes.js';
 import { createAuthRoutes } from './authRoutes.js';
 import { createHealthRoutes } from './healthRoutes.js';
+import { createLookupRoutes } from './lookupRoutes.js';
 import { createSupportRoutes } from './supportRoutes.js';
 import { createSyncRoutes } from './syncRoutes.js';
 
@@ -11,5 +12,6 @@ export function createRoutes(dependencies) {
     createAccountRoutes(dependencies),
     createSyncRoutes(dependencies),
     createSupportRoutes(dependencies),
+    createLookupRoutes(dependencies),
   ];
 }

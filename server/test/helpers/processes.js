@@ -7,8 +7,11 @@ import { waitUntil } from './waitUntil.js';
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Runs a Node script with exactly the variables in `environment`. */
-export function spawnScript(scriptPath, environment) {
-  const child = spawn(process.execPath, [scriptPath], { cwd: SERVER_DIRECTORY, env: environment });
+export function spawnScript(scriptPath, environment, scriptArguments = []) {
+  const child = spawn(process.execPath, [scriptPath, ...scriptArguments], {
+    cwd: SERVER_DIRECTORY,
+    env: environment,
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', chunk => (output += chunk));
@@ -17,7 +20,7 @@ export function spawnScript(scriptPath, environment) {
 
   return {
     completion,
-    waitForOutput: pattern => waitUntil(() => output.match(pattern)),
+    waitForOutput: (pattern, timeoutMs) => waitUntil(() => output.match(pattern), timeoutMs),
     terminate() {
       child.kill('SIGTERM');
       return completion;

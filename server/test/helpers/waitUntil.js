@@ -1,11 +1,11 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-const TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 10;
 
 /** Polls `getValue` and resolves with its first truthy result. */
-export async function waitUntil(getValue) {
-  const deadline = Date.now() + TIMEOUT_MS;
+export async function waitUntil(getValue, timeoutMs = DEFAULT_TIMEOUT_MS) {
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const value = await getValue();
     if (value) {
@@ -13,5 +13,5 @@ export async function waitUntil(getValue) {
     }
     await delay(POLL_INTERVAL_MS);
   }
-  throw new Error(`No truthy result within ${TIMEOUT_MS} ms from ${getValue}`);
+  throw new Error(`No truthy result within ${timeoutMs} ms from ${getValue}`);
 }

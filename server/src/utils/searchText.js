@@ -1,0 +1,52 @@
+// Unicode decomposition leaves these letters unchanged.
+const TRANSLITERATIONS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i' };
+
+const ABBREVIATIONS = [
+  ['avenue', 'ave'],
+  ['boulevard', 'blvd'],
+  ['court', 'ct'],
+  ['drive', 'dr'],
+  ['fort', 'ft'],
+  ['highway', 'hwy'],
+  ['lane', 'ln'],
+  ['mount', 'mt'],
+  ['parkway', 'pkwy'],
+  ['place', 'pl'],
+  ['road', 'rd'],
+  ['saint', 'st'],
+  ['street', 'st'],
+  ['north', 'n'],
+  ['south', 's'],
+  ['east', 'e'],
+  ['west', 'w'],
+  ['northeast', 'ne'],
+  ['northwest', 'nw'],
+  ['southeast', 'se'],
+  ['southwest', 'sw'],
+];
+
+/** Splits text into lowercase words of letters and digits, without diacritics. */
+export function splitWords(text) {
+  const folded = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[ßøłđæœı]/g, letter => TRANSLITERATIONS[letter]);
+  return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function isHouseNumber(word) {
+  return /^\d+[a-z]?$/.test(word);
+}
+
+/** The leading space lets `LIKE '% word%'` match the start of any word, including the first. */
+export function toNormalizedText(text) {
+  return ` ${splitWords(text).join(' ')}`;
+}
+
+/** Normalized text followed by the abbreviated or full form of each word that has one. */
+export function toSearchText(text) {
+  const words = splitWords(text);
+  const synonyms = ABBREVIATIONS.filter(pair => pair.some(word => words.includes(word)));
+  return ` ${[...new Set([...words, ...synonyms.flat()])].join(' ')}`;
+}
