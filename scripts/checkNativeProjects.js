@@ -26,7 +26,10 @@ function checkAutolinking(platform, packageNames) {
   const config = JSON.parse(runReactNativeCommand(['config', `--platform=${platform}`]));
   assert.ok(config.project[platform], `No ${platform} project was found`);
   for (const name of packageNames) {
-    assert.ok(config.dependencies[name]?.platforms[platform], `${name} is not linked on ${platform}`);
+    assert.ok(
+      config.dependencies[name]?.platforms[platform],
+      `${name} is not linked on ${platform}`,
+    );
   }
 }
 
