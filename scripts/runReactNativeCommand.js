@@ -12,6 +12,7 @@ module.exports = function runReactNativeCommand(commandArguments) {
       cwd: path.join(__dirname, '..'),
       encoding: 'utf8',
       maxBuffer: MAX_OUTPUT_BYTES,
+      stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
 };
