@@ -8,7 +8,7 @@ const onConfirm = jest.fn();
 const onDismiss = jest.fn();
 
 function getNativePicker() {
-  return screen.root.findByType('RNDateTimePicker');
+  return screen.UNSAFE_getByType('RNDateTimePicker');
 }
 
 function spinTo(date) {

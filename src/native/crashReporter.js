@@ -31,6 +31,7 @@ function createCrashlyticsReporter() {
 export function createCrashReporter() {
   const isFirebaseLinked = Boolean(TurboModuleRegistry.get('NativeRNFBTurboApp'));
   if (__DEV__ || !isFirebaseLinked) {
+    // eslint-disable-next-line no-console -- these builds have no other destination
     return { recordError: error => console.error(error) };
   }
   return createCrashlyticsReporter();
