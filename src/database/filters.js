@@ -1,0 +1,85 @@
+/**
+ * Every property of a filter is optional. `from` and `to` bound the start time.
+ *
+ * @typedef {{ vehicleId?: string, vehicleIds?: string[], from?: number, to?: number,
+ *   searchText?: string, purpose?: string, networkId?: string }} Filter
+ * @typedef {{ sql: string, parameters: Array }} Condition
+ */
+
+/** @returns {Condition} The conjunction of the truthy entries of `conditions`. */
+export function joinConditions(conditions) {
+  const presentConditions = conditions.filter(Boolean);
+  return {
+    sql: presentConditions.map(condition => `(${condition.sql})`).join(' AND '),
+    parameters: presentConditions.flatMap(condition => condition.parameters ?? []),
+  };
+}
+
+function buildOptionalCondition(sql, value) {
+  return value === null || value === undefined ? null : { sql, parameters: [value] };
+}
+
+// One variable holds the whole list, so a fleet of any size stays under the variable limit.
+function buildVehicleListCondition(tableName, vehicleIds) {
+  const sql = `${tableName}.vehicleId IN (SELECT id FROM Vehicle WHERE INSTR(?, id) > 0)`;
+  return buildOptionalCondition(sql, vehicleIds?.join(' '));
+}
+
+// LIKE ignores the case of ASCII letters only, so the pattern lists both cases of every letter.
+function buildGlobPattern(word) {
+  const characterPatterns = [...word].map(character => {
+    const [lowerCase, upperCase] = [character.toLowerCase(), character.toUpperCase()];
+    if (lowerCase !== upperCase && upperCase.length === lowerCase.length) {
+      return `[${lowerCase}${upperCase}]`;
+    }
+    return '*?['.includes(character) ? `[${character}]` : character;
+  });
+  return `*${characterPatterns.join('')}*`;
+}
+
+/** Each word of `searchText` must satisfy one of `matchers`, which have one variable each. */
+function buildSearchConditions(matchers, searchText = '') {
+  const words = searchText.split(/\s+/).filter(Boolean);
+  return words.map(word => ({
+    sql: matchers.join(' OR '),
+    parameters: matchers.map(() => buildGlobPattern(word)),
+  }));
+}
+
+function buildCommonConditions(tableName, filter) {
+  return [
+    { sql: `${tableName}.deletedAt IS NULL` },
+    buildOptionalCondition(`${tableName}.vehicleId = ?`, filter.vehicleId),
+    buildVehicleListCondition(tableName, filter.vehicleIds),
+    buildOptionalCondition(`${tableName}.startAt >= ?`, filter.from),
+    buildOptionalCondition(`${tableName}.startAt < ?`, filter.to),
+  ];
+}
+
+const TRIP_MATCHERS = ['title', 'startAddress', 'endAddress', 'notes'].map(
+  column => `Trip.${column} GLOB ?`,
+);
+
+const STOP_MATCHERS = [
+  ...['stationName', 'address', 'notes'].map(column => `ChargingStop.${column} GLOB ?`),
+  'ChargingStop.networkId IN (SELECT id FROM Network WHERE name GLOB ?)',
+];
+
+/** @param {Filter} filter */
+export function buildTripCondition(filter) {
+  return joinConditions([
+    ...buildCommonConditions('Trip', filter),
+    { sql: "Trip.status = 'completed'" },
+    buildOptionalCondition('Trip.purpose = ?', filter.purpose),
+    ...buildSearchConditions(TRIP_MATCHERS, filter.searchText),
+  ]);
+}
+
+/** @param {Filter} filter */
+export function buildStopCondition(filter) {
+  return joinConditions([
+    ...buildCommonConditions('ChargingStop', filter),
+    buildOptionalCondition('ChargingStop.networkId = ?', filter.networkId),
+    ...buildSearchConditions(STOP_MATCHERS, filter.searchText),
+  ]);
+}
