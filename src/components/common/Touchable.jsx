@@ -1,0 +1,12 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A pressable area that shows when it is pressed. */
+export default function Touchable({ role = 'button', style, ...props }) {
+  return (
+    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

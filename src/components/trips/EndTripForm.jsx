@@ -1,0 +1,70 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import PurposeField from './PurposeField';
+import TripEndFields from './TripEndFields';
+import { tripEndSchema } from '../../domain/tripSchemas';
+import useSaveForm from '../../hooks/useSaveForm';
+import useSettings from '../../hooks/useSettings';
+import { updateSettings } from '../../store/settingsSlice';
+import { useUpdateTripMutation } from '../../store/tripEndpoints';
+import DateTimeField from '../form/DateTimeField';
+import FormScreen from '../form/FormScreen';
+import MoreDetails from '../form/MoreDetails';
+import NotesField from '../form/NotesField';
+
+/** Replaces the Active Trip and End Trip screens, so that Back does not return to either. */
+function createDetailAction(tripId) {
+  return state => {
+    const routes = [...state.routes.slice(0, -2), { name: 'TripDetail', params: { tripId } }];
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  };
+}
+
+export default function EndTripForm({ trip }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { currency, defaultPrice } = useSettings();
+  const [updateTrip] = useUpdateTripMutation();
+  const hasSettingsCurrency = trip.currency === currency;
+
+  async function endTrip({ endAt, homeEnergyPrice }, changes) {
+    await updateTrip({
+      ...changes,
+      id: trip.id,
+      status: 'completed',
+      endAt,
+      homeEnergyPrice,
+    }).unwrap();
+    // The first price that the person enters becomes the default for later trips.
+    if (defaultPrice === null && hasSettingsCurrency) {
+      await dispatch(updateSettings({ defaultPrice: homeEnergyPrice }));
+    }
+    navigation.dispatch(createDetailAction(trip.id));
+  }
+
+  const form = useSaveForm({
+    schema: tripEndSchema,
+    defaultValues: {
+      ...trip,
+      endAt: Date.now(),
+      homeEnergyPrice: trip.homeEnergyPrice ?? (hasSettingsCurrency ? defaultPrice : null),
+    },
+    onSave: endTrip,
+  });
+
+  return (
+    <FormScreen
+      title="End trip"
+      form={form}
+      submitButton={{ label: 'Finish trip', icon: 'flag-checkered' }}
+    >
+      <TripEndFields isEndingNow />
+      <MoreDetails fieldNames={['endAt', 'notes']}>
+        <PurposeField />
+        <DateTimeField name="endAt" label="Ended" />
+        <NotesField />
+      </MoreDetails>
+    </FormScreen>
+  );
+}

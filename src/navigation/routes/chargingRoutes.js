@@ -1,0 +1,5 @@
+import NetworkStopsScreen from '../../screens/Charging/NetworkStopsScreen';
+
+export const chargingRoutes = {
+  NetworkStops: NetworkStopsScreen,
+};
