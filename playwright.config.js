@@ -1,4 +1,5 @@
 const { defineConfig } = require('@playwright/test');
+
 const { findChromium } = require('./e2e/support/findChromium');
 
 // Workers load this file again and inherit the id. Playwright empties the output directory when it

@@ -11,21 +11,15 @@ import { files } from './adapters/files';
 import { geolocation } from './adapters/geolocation';
 import { tokenStorage } from './adapters/tokenStorage';
 import { openDatabase } from './openDatabase';
+import {
+  loadFonts,
+  rootElement,
+  showApp,
+  showProgress,
+  showStartupError,
+  showSystemBars,
+} from './page';
 import { getParameter, validateParameters } from './parameters';
-
-const { classList, dataset } = document.documentElement;
-const launchMessage = document.getElementById('launch-message');
-
-function showProgress(fraction) {
-  launchMessage.textContent = `Preparing records… ${Math.round(fraction * 100)}%`;
-  // The browser paints only between tasks.
-  return new Promise(resolve => setTimeout(resolve));
-}
-
-/** Text that is measured before its font arrives gets the wrong width. */
-function loadFonts() {
-  return Promise.all(Array.from(document.fonts, font => font.load()));
-}
 
 async function createAdapters() {
   return {
@@ -46,22 +40,14 @@ async function createAdapters() {
 
 async function startApp() {
   validateParameters();
-  classList.toggle('has-system-bars', getParameter('systemBars') === 'shown');
+  if (getParameter('systemBars') === 'shown') {
+    showSystemBars();
+  }
   const [adapters] = await Promise.all([createAdapters(), loadFonts()]);
 
   AppRegistry.registerComponent(appName, () => App);
-  AppRegistry.runApplication(appName, {
-    rootTag: document.getElementById('root'),
-    initialProps: { adapters },
-  });
-  // The panel and the end-to-end tests control the page through this object.
-  window.preview = { adapters, setDeviceState };
-  document.getElementById('launch-screen').remove();
-  dataset.status = 'ready';
+  AppRegistry.runApplication(appName, { rootTag: rootElement, initialProps: { adapters } });
+  showApp({ adapters, setDeviceState });
 }
 
-startApp().catch(error => {
-  console.error(error);
-  launchMessage.textContent = error.message;
-  dataset.status = 'failed';
-});
+startApp().catch(showStartupError);

@@ -1,5 +1,7 @@
 const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
 const { createPreviewMiddleware } = require('./previewServer/previewMiddleware');
 
 const projectRoot = path.resolve(__dirname, '..');

@@ -1,6 +1,6 @@
-import { createApiClient } from '../../src/api/apiClient';
 import { isOnline } from './deviceState';
 import { fixedLookups } from './fixedLookups';
+import { createApiClient } from '../../src/api/apiClient';
 
 /**
  * While the preview is offline, calls go to a path whose connections the preview's server drops,

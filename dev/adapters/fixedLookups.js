@@ -41,7 +41,7 @@ async function getAddress(position) {
   if (nearestTown.distanceKm <= MAX_TOWN_DISTANCE_KM) {
     return { address: `Near ${nearestTown.address}` };
   }
-  throw createHttpError(404, 'not_found');
+  throw createHttpError(404, 'address_not_found');
 }
 
 async function searchAddresses({ q: query }) {
@@ -56,7 +56,7 @@ async function decodeVin(vin) {
     vin.startsWith(fields.vin.slice(0, VIN_PREFIX_LENGTH)),
   );
   if (!profile) {
-    throw createHttpError(404, 'not_found');
+    throw createHttpError(404, 'vin_not_found');
   }
   const { make, model, year } = profile.fields;
   return { make, model, year };
@@ -65,7 +65,7 @@ async function decodeVin(vin) {
 async function getRoute({ origin, destination }) {
   const route = findRoute(origin, destination);
   if (!route) {
-    throw createHttpError(422, 'no_route');
+    throw createHttpError(422, 'outside_region');
   }
   const { points, ...summary } = route;
   return { ...summary, polyline: polyline.encode(points.map(({ lat, lng }) => [lat, lng])) };

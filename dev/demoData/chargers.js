@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { getPlace } from '../demoRegion/places';
 import { getSavedLocationFields, getStationFields } from './recordBuilders';
+import { getPlace } from '../demoRegion/places';
 
 const PRICES_PER_KWH = { Tesla: 0.39, 'Electrify America': 0.56, EVgo: 0.59, ChargePoint: 0.42 };
 const DEFAULT_PRICE_PER_KWH = 0.48;

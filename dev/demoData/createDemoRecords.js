@@ -6,12 +6,12 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subMonths } from 'date-fns/subMonths';
 
-import { getPlace } from '../demoRegion/places';
 import { createMarketCharger, createSavedLocationCharger } from './chargers';
 import { createChargingSites, VEHICLE_PROFILES } from './household';
 import { CLIENT_VISITS, COMMUTE, DAY_TRIPS, GROCERY_RUN, ROAD_TRIPS, SCHOOL_RUN } from './outings';
 import { createRandom } from './random';
 import { createVehicleSimulator } from './vehicleSimulator';
+import { getPlace } from '../demoRegion/places';
 
 const SEED = 20240611;
 const MONTH_COUNT = 18;
@@ -60,21 +60,21 @@ function createRoutines(random, sites) {
 
 function simulateDays({ days, cars, random, routines: { driveOuting, chargeOvernight } }) {
   const { commuter, family, business } = cars;
-  let roadTripCount = 0;
 
-  function driveRoadTrip(day) {
-    const car = roadTripCount % 3 === 1 ? family : commuter;
-    const outing = ROAD_TRIPS[roadTripCount++ % ROAD_TRIPS.length];
+  function driveRoadTrip(day, roadTripIndex) {
+    const car = roadTripIndex % 3 === 1 ? family : commuter;
+    const outing = ROAD_TRIPS[roadTripIndex % ROAD_TRIPS.length];
     if (random.getBoolean(0.4)) {
       chargeOvernight(car, addDays(day, -1), { belowPct: 70, endPct: 100 });
     }
     driveOuting(car, outing, { day, hour: 8, returnDay: addDays(day, 1), returnHour: 11 });
   }
 
-  function driveSaturday(day, weeksUntilEnd) {
-    // Counting from the end keeps a road trip among the most recent weeks.
-    if (weeksUntilEnd % ROAD_TRIP_INTERVAL_WEEKS === 1) {
-      driveRoadTrip(day);
+  function driveSaturday(day, daysUntilEnd) {
+    // Index 0 is the last weekend that is over, which therefore always has the same road trip.
+    const weekendIndex = Math.floor((daysUntilEnd - 2) / 7);
+    if (weekendIndex % ROAD_TRIP_INTERVAL_WEEKS === 0) {
+      driveRoadTrip(day, weekendIndex / ROAD_TRIP_INTERVAL_WEEKS);
       return;
     }
     driveOuting(commuter, random.pickItem(DAY_TRIPS), { day, hour: 10, returnHour: 15 });
@@ -97,7 +97,7 @@ function simulateDays({ days, cars, random, routines: { driveOuting, chargeOvern
 
   days.forEach((day, dayIndex) => {
     if (isSaturday(day)) {
-      driveSaturday(day, Math.floor((days.length - 1 - dayIndex) / 7));
+      driveSaturday(day, days.length - 1 - dayIndex);
     } else if (!isWeekend(day)) {
       driveWeekday(day);
     }

@@ -1,7 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute, secondsInMonth } from 'date-fns/constants';
 
-import { TRIP_PURPOSES } from '../../src/domain/recordFields';
-import { PLACES, STATIONS } from '../demoRegion/places';
 import { createChargingSites, VEHICLE_PROFILES } from './household';
 import { CLIENT_VISITS, COMMUTE, DAY_TRIPS, ROAD_TRIPS } from './outings';
 import { createRandom } from './random';
@@ -15,6 +13,8 @@ import {
   HOME_ENERGY_PRICE,
   roundTo,
 } from './recordBuilders';
+import { TRIP_PURPOSES } from '../../src/domain/recordFields';
+import { PLACES, STATIONS } from '../demoRegion/places';
 
 const SEED = 20240612;
 const VEHICLE_COUNT = 50;

@@ -3,10 +3,10 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
-import { getPlace } from '../demoRegion/places';
 import { VEHICLE_PROFILES } from './household';
 import { createRandom } from './random';
 import { buildRecord, buildTrip } from './recordBuilders';
+import { getPlace } from '../demoRegion/places';
 
 const SEED = 20240613;
 

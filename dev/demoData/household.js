@@ -1,6 +1,6 @@
+import { buildRecord } from './recordBuilders';
 import { HOME_NETWORK, WORK_NETWORK } from '../../src/config/builtInNetworks';
 import { getPlace } from '../demoRegion/places';
-import { buildRecord } from './recordBuilders';
 
 /** `fields` go into the vehicle's record; the other values drive the simulation. */
 export const VEHICLE_PROFILES = {

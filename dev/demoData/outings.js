@@ -34,10 +34,11 @@ export const CLIENT_VISITS = [
   { to: 'albany', title: 'Trade show' },
 ].map(outing => ({ ...outing, purpose: 'business' }));
 
+/** From the most recent backwards, repeating. */
 export const ROAD_TRIPS = [
-  { to: 'newport', title: 'Coast weekend', notes: 'Rain over the Coast Range, then clear skies.' },
+  { to: 'bandon', title: 'Coast weekend', notes: 'Rain over the Coast Range, then clear skies.' },
   { to: 'ashland', title: 'Theater in Ashland', notes: 'The climb after Canyonville costs range.' },
-  { to: 'bandon', title: 'Bandon beaches', notes: 'Roof box on, four people and the dog.' },
+  { to: 'newport', title: 'Newport aquarium', notes: 'Roof box on, four people and the dog.' },
   { to: 'florence', title: 'Oregon Dunes' },
   { to: 'medford', title: 'Rogue Valley visit' },
   { to: 'astoria', title: 'Astoria getaway' },

@@ -1,8 +1,5 @@
 import { daysInYear, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { KM_PER_MILE } from '../../src/domain/units';
-import { findRoute } from '../demoRegion/findRoute';
-import { getPlace } from '../demoRegion/places';
 import { createFastCharger, simulateCharge } from './chargers';
 import {
   buildRecord,
@@ -11,6 +8,9 @@ import {
   getSeasonalEfficiencyFactor,
   roundTo,
 } from './recordBuilders';
+import { KM_PER_MILE } from '../../src/domain/units';
+import { findRoute } from '../demoRegion/findRoute';
+import { getPlace } from '../demoRegion/places';
 
 const CAPACITY_LOSS_PER_YEAR = 0.022;
 const MIN_PCT_AT_CHARGER = 9;
@@ -123,6 +123,10 @@ export function createVehicleSimulator({ profile, isDefault, random, createdAt }
       const reachableWaypoints = waypoints.filter(
         ({ miles }) => miles > drivenMiles && getPctAt(miles) >= MIN_PCT_AT_CHARGER,
       );
+      if (reachableWaypoints.length === 0) {
+        // Past the last charger, the trip arrives with less than its reserve.
+        break;
+      }
       const { station, miles } = random.pickItem(reachableWaypoints.slice(-2));
       driveTo(miles);
       const isLongCharge = state.batteryPct > 70 || random.getBoolean(0.35);

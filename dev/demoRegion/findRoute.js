@@ -1,6 +1,6 @@
+import { sortByDistance, STATIONS } from './places';
 import roads from '../../server/dev/demoRegion/roads.json';
 import { calculateDistanceKm } from '../../src/domain/geography';
-import { sortByDistance, STATIONS } from './places';
 
 const SPEEDS_KMH = { motorway: 100, trunk: 80, primary: 70 };
 const STREET_SPEED_KMH = 40;

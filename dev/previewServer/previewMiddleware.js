@@ -1,4 +1,5 @@
 const { createProxyMiddleware } = require('http-proxy-middleware');
+
 const { serveStaticFile } = require('./staticFiles');
 
 const DEFAULT_API_URL = 'http://127.0.0.1:3000';

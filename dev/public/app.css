@@ -9,10 +9,17 @@ body,
 html {
   color-scheme: light dark;
   -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
 }
 
 #root {
   display: flex;
+}
+
+button,
+input,
+textarea {
+  text-rendering: inherit;
 }
 
 /* A phone's scroll indicators take no width. */

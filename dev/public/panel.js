@@ -49,7 +49,7 @@ async function describeLatestMail() {
     const messages = await response.json();
     return messages[0] ?? { subject: '', text: 'No mail yet.' };
   } catch {
-    return { subject: 'The server is not running', text: 'Its terminal output names the cause.' };
+    return { subject: 'The server is not running', text: 'See its output in the terminal.' };
   }
 }
 

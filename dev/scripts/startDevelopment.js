@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+
 const { concurrently } = require('concurrently');
 
 const projectRoot = path.resolve(__dirname, '../..');

@@ -1,5 +1,6 @@
-const Metro = require('metro');
 const { mergeConfig } = require('@react-native/metro-config');
+const Metro = require('metro');
+
 const previewConfig = require('../metro.config');
 
 const HOST = '127.0.0.1';

@@ -13,9 +13,9 @@ export const test = baseTest.extend({
   expectedError: [null, { option: true }],
 
   /** Opens pages that have their own storage, as another phone has. */
-  async openDevice({ browser, watchErrors }, use) {
+  async openDevice({ browser, watchErrors }, provide) {
     const contexts = [];
-    await use(async () => {
+    await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       watchErrors(context);
@@ -25,7 +25,7 @@ export const test = baseTest.extend({
   },
 
   watchErrors: [
-    async ({ context, expectedError }, use) => {
+    async ({ context, expectedError }, provide) => {
       const errors = [];
 
       function watchErrors(browserContext) {
@@ -39,7 +39,7 @@ export const test = baseTest.extend({
       }
 
       watchErrors(context);
-      await use(watchErrors);
+      await provide(watchErrors);
       const unexpectedErrors = [...new Set(errors)].filter(text => !expectedError?.test(text));
       expect(unexpectedErrors, 'uncaught errors, console errors and console warnings').toEqual([]);
     },

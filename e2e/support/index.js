@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 export { captureScreen } from './captureScreen';
+export { chooseOption, fillFields, openTab, pressButton } from './controls';
 export { test } from './fixtures';
 export {
   listMail,
