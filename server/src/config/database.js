@@ -18,6 +18,8 @@ export function createPool(databaseUrl, logger, poolOptions = {}) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // The planner overestimates spatial searches, and compiling one takes longer than running it.
+    options: '-c jit=off',
     ...poolOptions,
   });
 

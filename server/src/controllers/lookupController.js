@@ -1,5 +1,5 @@
 import { findAddress, searchPlaces } from '../services/geocodeService.js';
-import { planRoute } from '../services/routeService.js';
+import { createRoutePlanner } from '../services/routeService.js';
 import { findNearbyStations } from '../services/stationService.js';
 import { decodeVin } from '../services/vinService.js';
 import { ApiError } from '../utils/ApiError.js';
@@ -12,6 +12,7 @@ function getOptionalPosition({ lat, lng }) {
 }
 
 export function createLookupController({ pool, routingEngine }) {
+  const planRoute = createRoutePlanner(pool, routingEngine);
   return {
     async listStations(request, response) {
       const { lat, lng, radiusKm, connector, minKw } = request.query;
@@ -35,7 +36,7 @@ export function createLookupController({ pool, routingEngine }) {
 
     async createRoute(request, response) {
       const { origin, destination } = request.body;
-      response.json(await planRoute(pool, routingEngine, origin, destination));
+      response.json(await planRoute(origin, destination));
     },
   };
 }

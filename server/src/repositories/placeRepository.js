@@ -27,24 +27,32 @@ export async function hasTowns(database) {
   return rowCount > 0;
 }
 
-// $1 is the query text and $2 the searcher's position or null. A name that the query holds in full
-// counts most. Ten times the population offsets about five times the distance.
-const SCORE = `
-  2 * strict_word_similarity(name_text, $1) + similarity(name_text, $1)
-  + 0.3 * log(1 + coalesce(population, 0))
+// Ten times the population offsets about five times the distance from $2, the searcher's position.
+const PROMINENCE = `
+  0.3 * log(1 + coalesce(population, 0))
   - CASE WHEN $2::point IS NULL THEN 0 ELSE 0.45 * log(1 + get_distance_km(location, $2)) END`;
+// A name that $1, the query text, holds in full counts most.
+const TEXT_SCORE = '2 * strict_word_similarity(name_text, $1) + similarity(name_text, $1)';
+// TEXT_SCORE is expensive, so a vague query scores only its most prominent matches.
+const MAX_SCORED_MATCHES = 1000;
 
 async function selectBestPlaces(database, { text, near, limit }, condition, conditionValues) {
   const { rows } = await database.query(
-    `SELECT address, lat, lng
-     FROM (
-       SELECT DISTINCT ON (label) label AS address, location[1] AS lat, location[0] AS lng,
-         ${SCORE} AS score
+    `WITH matches AS (
+       SELECT label, location, name_text, ${PROMINENCE} AS prominence
        FROM places
        WHERE ${condition}
+       ORDER BY prominence DESC
+       LIMIT ${MAX_SCORED_MATCHES}
+     ),
+     scored AS (
+       SELECT DISTINCT ON (label) label, location, prominence + ${TEXT_SCORE} AS score
+       FROM matches
        ORDER BY label, score DESC
-     ) AS matches
-     ORDER BY score DESC, address
+     )
+     SELECT label AS address, location[1] AS lat, location[0] AS lng
+     FROM scored
+     ORDER BY score DESC, label
      LIMIT $3`,
     [text, near && toPointLiteral(near), limit, ...conditionValues],
   );

@@ -1,20 +1,16 @@
 import { access } from 'node:fs/promises';
 import path from 'node:path';
 import polyline from '@mapbox/polyline';
-import pLimit from 'p-limit';
 import { findActiveBuildName } from '../repositories/routingBuildRepository.js';
 import { ApiError } from '../utils/ApiError.js';
 import { createValhallaConfig } from './valhallaConfig.js';
 
-// Valhalla runs on libuv's four threads, which compression and DNS lookups also need.
-const MAX_CONCURRENT_QUERIES = 2;
-const MAX_QUEUED_QUERIES = 50;
 const SHAPE_PRECISION = 6;
 const NO_ROAD_NEARBY_CODE = 171;
 // "Locations are in unconnected regions" and "No path could be found".
 const NO_PATH_CODES = [170, 442];
 
-function createUnavailableError(message, options) {
+export function createUnavailableError(message, options) {
   return new ApiError(503, 'routing_unavailable', message, options);
 }
 
@@ -64,7 +60,6 @@ async function queryRoute(actor, positions) {
 
 /** Routes on the build that the database names, so an import takes effect without a restart. */
 export function createRoutingEngine(pool, tilesDirectory) {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_QUERIES);
   let loadedBuild = null;
 
   async function getActor() {
@@ -84,10 +79,7 @@ export function createRoutingEngine(pool, tilesDirectory) {
   return {
     /** Returns `{distanceKm, durationSeconds, path}`. */
     async findRoute(origin, destination) {
-      if (limitConcurrency.pendingCount >= MAX_QUEUED_QUERIES) {
-        throw createUnavailableError(`${MAX_QUEUED_QUERIES} route requests are already queued.`);
-      }
-      return limitConcurrency(async () => queryRoute(await getActor(), [origin, destination]));
+      return queryRoute(await getActor(), [origin, destination]);
     },
   };
 }

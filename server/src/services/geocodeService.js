@@ -14,6 +14,7 @@ const ADDRESS_RADIUS_KM = 0.1;
 const STREET_RADIUS_KM = 0.25;
 // A single letter gives the trigram index nothing to narrow the search by.
 const MIN_QUERY_LENGTH = 2;
+const MIN_STREET_WORD_LENGTH = 3;
 
 /** The nearest address, else the nearest street, else "Near" a town. */
 export async function findAddress(pool, position) {
@@ -31,17 +32,24 @@ export async function findAddress(pool, position) {
   return cleanLabel(`Near ${townLabel}`);
 }
 
+/** Without a word that can name a street, a number belongs to the name, as in "US 101". */
+function separateHouseNumbers(allWords) {
+  const words = allWords.filter(word => !isHouseNumber(word));
+  return words.some(word => word.length >= MIN_STREET_WORD_LENGTH)
+    ? { words, houseNumbers: allWords.filter(isHouseNumber) }
+    : { words: allWords, houseNumbers: [] };
+}
+
 /**
  * An exact house number if there is one, else streets and towns by prefix, else by similarity.
  * Numbers are not required to match otherwise, so a postcode in `query` is harmless.
  */
 export async function searchPlaces(pool, query, near) {
   const allWords = splitWords(query);
-  const houseNumbers = allWords.filter(isHouseNumber);
-  const words = allWords.filter(word => !isHouseNumber(word));
-  if (allWords.join('').length < MIN_QUERY_LENGTH || words.length === 0) {
+  if (allWords.join('').length < MIN_QUERY_LENGTH) {
     return [];
   }
+  const { words, houseNumbers } = separateHouseNumbers(allWords);
   const search = { text: allWords.join(' '), near, limit: MAX_SEARCH_RESULTS };
 
   const addresses =

@@ -1,8 +1,13 @@
 import polyline from '@mapbox/polyline';
+import pLimit from 'p-limit';
 import { MAX_ROUTE_STATIONS, ROUTE_CORRIDOR_KM } from '../config/lookupLimits.js';
 import { findStationsAlongPath } from '../repositories/stationRepository.js';
+import { createUnavailableError } from '../routing/routingEngine.js';
 import { resamplePath } from '../utils/geo.js';
 
+// A route holds one of libuv's four threads, then a database connection. Sync needs both too.
+const MAX_CONCURRENT_ROUTES = 2;
+const MAX_QUEUED_ROUTES = 50;
 const POLYLINE_PRECISION = 5;
 const MAX_SEGMENT_KM = 1;
 const MIN_SEGMENT_COUNT = 20;
@@ -32,7 +37,7 @@ export async function findStationsAlongRoute(pool, { path, distanceKm }) {
   }));
 }
 
-export async function planRoute(pool, routingEngine, origin, destination) {
+async function computeRoute(pool, routingEngine, origin, destination) {
   const route = await routingEngine.findRoute(origin, destination);
   return {
     distanceKm: route.distanceKm,
@@ -42,5 +47,16 @@ export async function planRoute(pool, routingEngine, origin, destination) {
       POLYLINE_PRECISION,
     ),
     stations: await findStationsAlongRoute(pool, route),
+  };
+}
+
+/** Returns `planRoute(origin, destination)`, which queues requests beyond the concurrency limit. */
+export function createRoutePlanner(pool, routingEngine) {
+  const limitConcurrency = pLimit(MAX_CONCURRENT_ROUTES);
+  return async function planRoute(origin, destination) {
+    if (limitConcurrency.pendingCount >= MAX_QUEUED_ROUTES) {
+      throw createUnavailableError(`${MAX_QUEUED_ROUTES} route requests are already queued.`);
+    }
+    return limitConcurrency(computeRoute, pool, routingEngine, origin, destination);
   };
 }

@@ -86,6 +86,7 @@ describe('geocoding', () => {
         'Hauptstraße, Bergdorf',
       ],
       ['matches the start of a name', 'millb', 'Millbrook, Oregon, United States'],
+      ['finds a highway by its number', 'us-101', 'US 101'],
       ['ignores diacritics', 'zurich', 'Zürich, Switzerland'],
       ['tolerates a misspelling', 'Milbrok', 'Millbrook, Oregon, United States'],
       ['narrows a town by its region', 'London, Ohio', 'London, Ohio, United States'],

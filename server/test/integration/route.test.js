@@ -4,6 +4,7 @@ import polyline from '@mapbox/polyline';
 import { findStationsAlongRoute } from '../../src/services/routeService.js';
 import { assertError } from '../helpers/assertError.js';
 import { getIds, importFixtureMap, insertTowns, storeStations } from '../helpers/mapData.js';
+import { holdLocks } from '../helpers/locks.js';
 import { useTemporaryDirectory } from '../helpers/temporaryDirectory.js';
 import { useTestServer } from '../helpers/testServer.js';
 
@@ -129,6 +130,16 @@ describe('POST /route', () => {
 
   it('answers no_route between roads that do not connect', async () => {
     await assertError(requestRoute(server, SOUTH, { lat: 47.15, lng: 9.52 }), 422, 'no_route');
+  });
+
+  it('answers routing_unavailable while 2 routes run and 50 are queued', async context => {
+    const releaseLocks = await holdLocks(context, server, 'LOCK stations');
+    const responses = Array.from({ length: 53 }, async () => requestRoute(server));
+
+    await assertError(Promise.race(responses), 503, 'routing_unavailable');
+
+    await releaseLocks();
+    await Promise.all(responses);
   });
 
   it('rejects a destination without lng', async () => {

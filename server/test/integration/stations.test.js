@@ -68,6 +68,18 @@ describe('GET /stations', () => {
     assert.deepEqual(getIds(stations), ['nearest', 'inside']);
   });
 
+  it('searches up to radiusKm', async () => {
+    const stations = await search(
+      [
+        { id: 'inside', lat: 10.89, lng: 20 },
+        { id: 'outside', lat: 10.91, lng: 20 },
+      ],
+      { radiusKm: 100 },
+    );
+
+    assert.deepEqual(getIds(stations), ['inside']);
+  });
+
   it('searches across the antimeridian', async () => {
     const stations = await search(
       [
