@@ -15,7 +15,7 @@ export default function RowContent({ leading, title, badge, subtitle, value, det
           </AppText>
           {badge}
         </View>
-        {subtitle ? <SecondaryText numberOfLines={3}>{subtitle}</SecondaryText> : null}
+        {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
       </View>
       {value ? (
         <View style={styles.values}>

@@ -17,5 +17,5 @@ export default function StatTile({ label, value, unit, children }) {
 
 const styles = StyleSheet.create({
   // A tile whose figure needs more than half the row takes a row of its own.
-  tile: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: 2, paddingVertical: 14 },
+  tile: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: 2, paddingVertical: 14 },
 });

@@ -34,7 +34,7 @@ export default function VehicleSwitcher({ vehicle }) {
 
   return (
     <>
-      <Touchable aria-label={`Default vehicle: ${vehicle.name}`} onPress={() => setIsOpen(true)}>
+      <Touchable accessibilityHint="Switches the default vehicle" onPress={() => setIsOpen(true)}>
         <SecondaryText color="onHeaderVariant">Default vehicle</SecondaryText>
         <View style={styles.nameRow}>
           <AppText variant="headlineLarge" color="onHeader" numberOfLines={2} style={styles.name}>

@@ -48,7 +48,9 @@ export default function MonthList({
     return (
       <View style={styles.month}>
         <SectionHeader title={formatMonth(item.monthStart)}>
-          <SecondaryText>{describeTotals(item.monthTotals[item.monthStart])}</SecondaryText>
+          <SecondaryText style={styles.totals}>
+            {describeTotals(item.monthTotals[item.monthStart])}
+          </SecondaryText>
         </SectionHeader>
       </View>
     );
@@ -99,5 +101,6 @@ export default function MonthList({
 
 const styles = StyleSheet.create({
   month: { paddingTop: 4, paddingBottom: 2 },
+  totals: { flexShrink: 1 },
   record: { paddingBottom: 8 },
 });
