@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { accountSlice } from './accountSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { databaseApi } from './databaseApi';
 import { serverApi } from './serverApi';
@@ -7,6 +8,7 @@ import { settingsSlice } from './settingsSlice';
 import { startupSlice } from './startupSlice';
 
 const reducer = combineSlices(
+  accountSlice,
   connectivitySlice,
   databaseApi,
   serverApi,
