@@ -26,6 +26,12 @@ async function createFile({ name, mimeType }) {
   };
 }
 
+async function readTextChunks(file, onChunk) {
+  for await (const text of file.stream().pipeThrough(new TextDecoderStream())) {
+    await onChunk(text);
+  }
+}
+
 function pickFile() {
   return new Promise(resolve => {
     const input = document.createElement('input');
@@ -33,7 +39,12 @@ function pickFile() {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const [file] = input.files;
-      resolve({ name: file.name, size: file.size, readText: () => file.text() });
+      resolve({
+        name: file.name,
+        size: file.size,
+        readText: () => file.text(),
+        readTextChunks: onChunk => readTextChunks(file, onChunk),
+      });
     };
     input.click();
   });
