@@ -1,5 +1,6 @@
 import { buildStopCostSql } from './costSql';
 import { buildStopCondition } from './filters';
+import { combineByKey } from './sums';
 import { sumBy } from '../domain/arithmetic';
 import { sortByCurrency, sumByCurrency } from '../domain/money';
 
@@ -40,4 +41,22 @@ export async function getStopTotals(database, { filter, currency }) {
     [currency, ...condition.parameters],
   );
   return combineTotals(rows, currency);
+}
+
+async function listStopTotalsBy(database, column, { filter, currency }) {
+  const condition = buildStopCondition(filter);
+  const rows = await database.executeQuery(
+    `SELECT ${TOTAL_COLUMNS}, ${column} FROM ChargingStop WHERE ${condition.sql}
+    GROUP BY ${column}, 1`,
+    [currency, ...condition.parameters],
+  );
+  return combineByKey(rows, column, groupRows => combineTotals(groupRows, currency));
+}
+
+export function listStopTotalsByVehicle(database, options) {
+  return listStopTotalsBy(database, 'vehicleId', options);
+}
+
+export function listStopTotalsByNetwork(database, options) {
+  return listStopTotalsBy(database, 'networkId', options);
 }

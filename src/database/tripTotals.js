@@ -1,5 +1,6 @@
 import { IS_FOREIGN_STOP } from './costSql';
 import { buildTripCondition } from './filters';
+import { combineByKey } from './sums';
 import { divideOrNull, sumBy } from '../domain/arithmetic';
 import { sortByCurrency, sumByCurrency } from '../domain/money';
 
@@ -19,11 +20,12 @@ const TOTAL_COLUMNS = `
 /** Returns the `{ currency, amount }` sums of the matching trips' stops in other currencies. */
 export function listForeignCosts(database, tripCondition) {
   return database.executeQuery(
-    `SELECT ChargingStop.currency AS currency, TOTAL(ChargingStop.cost) AS amount
+    `SELECT Trip.vehicleId AS vehicleId, ChargingStop.currency AS currency,
+      TOTAL(ChargingStop.cost) AS amount
     FROM Trip CROSS JOIN ChargingStop ON ChargingStop.tripId = Trip.id
     WHERE ${tripCondition.sql} AND Trip.totalCost IS NULL
       AND ChargingStop.deletedAt IS NULL AND ${IS_FOREIGN_STOP}
-    GROUP BY ChargingStop.currency`,
+    GROUP BY 1, 2`,
     tripCondition.parameters,
   );
 }
@@ -55,4 +57,21 @@ export async function getTripTotals(database, { filter, currency }) {
   const hasMixedCurrencies = rows.some(row => row.mixedCurrencyCount > 0);
   const foreignCosts = hasMixedCurrencies ? await listForeignCosts(database, condition) : [];
   return combineTotals(rows, foreignCosts, currency);
+}
+
+/** Returns the totals of each vehicle that has a completed trip under `filter`. */
+export async function listTripTotalsByVehicle(database, { filter, currency }) {
+  const condition = buildTripCondition(filter);
+  const rows = await database.executeQuery(
+    `SELECT vehicleId, currency, ${TOTAL_COLUMNS} FROM Trip WHERE ${condition.sql} GROUP BY 1, 2`,
+    condition.parameters,
+  );
+  const foreignCosts = await listForeignCosts(database, condition);
+  return combineByKey(rows, 'vehicleId', vehicleRows =>
+    combineTotals(
+      vehicleRows,
+      foreignCosts.filter(cost => cost.vehicleId === vehicleRows[0].vehicleId),
+      currency,
+    ),
+  );
 }
