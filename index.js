@@ -13,6 +13,7 @@ import { createDatabase } from './src/native/database';
 import DateTimePicker from './src/native/DateTimePicker';
 import { files } from './src/native/files';
 import { createGeolocation } from './src/native/geolocation';
+import MapView from './src/native/MapView';
 import RedactionBoundary from './src/native/RedactionBoundary';
 import { tokenStorage } from './src/native/tokenStorage';
 
@@ -24,6 +25,7 @@ const adapters = {
   DateTimePicker,
   files,
   geolocation: createGeolocation(),
+  MapView,
   tokenStorage,
 };
 

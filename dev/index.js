@@ -9,6 +9,7 @@ import DateTimePicker from './adapters/DateTimePicker';
 import { setDeviceState } from './adapters/deviceState';
 import { files } from './adapters/files';
 import { geolocation } from './adapters/geolocation';
+import MapView from './adapters/MapView';
 import { tokenStorage } from './adapters/tokenStorage';
 import { openDatabase } from './openDatabase';
 import {
@@ -34,6 +35,7 @@ async function createAdapters() {
     DateTimePicker,
     files,
     geolocation,
+    MapView,
     tokenStorage,
   };
 }

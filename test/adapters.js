@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { createApiClient } from '../src/api/apiClient';
 import AppError from '../src/domain/AppError';
@@ -51,6 +51,19 @@ function DateTimePicker(props) {
   return <View testID="date-time-picker" {...props} />;
 }
 
+/** Each marker is an image that a test can press by its label. */
+function MapView({ markers, ...props }) {
+  return (
+    <View testID="map" {...props}>
+      {markers.map(({ key, label, content, onPress }) => (
+        <Pressable key={key} role="img" aria-label={label} onPress={onPress}>
+          {content}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
 export function createTestAdapters(overrides) {
   return {
     api: createOfflineApi(),
@@ -58,6 +71,7 @@ export function createTestAdapters(overrides) {
     crashReporter: { recordError: jest.fn() },
     DateTimePicker,
     geolocation: createGeolocation(),
+    MapView,
     tokenStorage: createTokenStorage(),
     ...overrides,
   };

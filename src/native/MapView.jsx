@@ -1,0 +1,82 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { useTheme } from 'react-native-paper';
+
+import { convertToNativeCamera } from './googleMap/coordinates';
+import GoogleLine from './googleMap/GoogleLine';
+import GoogleMarker from './googleMap/GoogleMarker';
+import { createMapStyle } from './googleMap/mapStyle';
+import { hasMapsKey } from '../config/environment';
+import { MAX_ZOOM, MIN_ZOOM } from '../domain/mapCamera';
+
+const CAMERA_DURATION_MS = 350;
+
+/**
+ * Fills its parent.
+ *
+ * - `camera` is `{ lat, lng, zoom }`. The map moves there whenever it gets a new object, and
+ *   reports where it comes to rest, after a gesture too, to `onCameraChange(camera)`.
+ * - `padding` is the `{ top, bottom }` that other views cover. The camera centers on the rest.
+ * - `markers` are `{ key, lat, lng, label, anchorY, zIndex, content, onPress }`. `content` is drawn
+ *   once for each `key`, so the key must change when the content does.
+ * - `lines` are `{ key, points, color, width, isDashed }`.
+ */
+function MapView({ camera, padding, markers, lines, isInteractive, onCameraChange, onPress }) {
+  const { colors, animation } = useTheme();
+  const mapRef = useRef(null);
+  const [initialCamera] = useState(() => convertToNativeCamera(camera));
+  const [isReady, setIsReady] = useState(false);
+  const [lineZoom, setLineZoom] = useState(Math.round(camera.zoom));
+
+  useEffect(() => {
+    if (!isReady) {
+      return;
+    }
+    if (animation.scale === 0) {
+      mapRef.current.setCamera(convertToNativeCamera(camera));
+    } else {
+      mapRef.current.animateCamera(convertToNativeCamera(camera), { duration: CAMERA_DURATION_MS });
+    }
+  }, [animation.scale, camera, isReady]);
+
+  // The event's region has no zoom, and covers the padding on one platform only.
+  async function reportCamera() {
+    const { center, zoom } = await mapRef.current.getCamera();
+    setLineZoom(Math.round(zoom));
+    onCameraChange({ lat: center.latitude, lng: center.longitude, zoom });
+  }
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      customMapStyle={createMapStyle(colors)}
+      initialCamera={initialCamera}
+      mapPadding={{ left: 0, right: 0, ...padding }}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsIndoors={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={reportCamera}
+      onPress={() => onPress()}
+    >
+      {lines.map(line => (
+        <GoogleLine key={line.key} line={line} zoom={line.isDashed ? lineZoom : null} />
+      ))}
+      {markers.map(marker => (
+        <GoogleMarker key={marker.key} marker={marker} />
+      ))}
+    </NativeMapView>
+  );
+}
+
+// Google Maps crashes natively without a key, so such a build has no map component.
+export default hasMapsKey ? MapView : null;
