@@ -80,7 +80,7 @@ module.exports = {
       rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' },
     },
     {
-      files: ['src/**', 'App.jsx', 'index.js'],
+      files: ['src/**', './App.jsx', './index.js'],
       rules: { ...HERMES_RULES, 'no-console': 'error', 'react-native/no-color-literals': 'error' },
     },
     { files: ['dev/**', 'e2e/**', 'benchmarks/**'], env: { browser: true, node: true } },

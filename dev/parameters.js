@@ -4,6 +4,7 @@ const PARAMETER_VALUES = {
   network: ['online', 'offline'],
   location: ['granted', 'denied', 'undetermined', 'unavailable'],
   lookups: ['server', 'fixed'],
+  map: ['available', 'unavailable'],
   systemBars: ['hidden', 'shown'],
   tripCount: ['100000'],
 };

@@ -8,7 +8,7 @@ import { createTestDatabase } from './database';
 configure({ asyncUtilTimeout: 20000 });
 
 // Fake timers keep cache expiry, snackbars and animations from outliving a test.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: false, doNotFake: ['nextTick'] }));
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));
 afterEach(() => jest.clearAllTimers());
 
 /**
@@ -23,6 +23,7 @@ export async function renderApp({ records, settings, ...adapterOverrides } = {})
     JSON.stringify({ unit: 'mi', currency: 'USD', ...settings }),
   );
   render(<App adapters={adapters} />);
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return adapters;
 }
 

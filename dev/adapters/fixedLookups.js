@@ -2,6 +2,7 @@ import polyline from '@mapbox/polyline';
 
 import towns from '../../server/dev/demoRegion/towns.json';
 import AppError from '../../src/domain/AppError';
+import { findFastestConnector } from '../../src/domain/chargerPower';
 import { VEHICLE_PROFILES } from '../demoData/household';
 import { findRoute } from '../demoRegion/findRoute';
 import { PLACES, sortByDistance, STATIONS } from '../demoRegion/places';
@@ -28,8 +29,13 @@ function createHttpError(status, code) {
   return new AppError(code, `HTTP status ${status}`, { status });
 }
 
-async function listStations({ lat, lng, radiusKm = DEFAULT_RADIUS_KM }) {
-  return sortByDistance(STATIONS, { lat, lng }).filter(({ distanceKm }) => distanceKm <= radiusKm);
+async function listStations({ lat, lng, radiusKm = DEFAULT_RADIUS_KM, connector, minKw }) {
+  const isUnfiltered = !connector && !minKw;
+  const hasRequestedPlug = station =>
+    findFastestConnector(station, connector && [connector])?.kw >= (minKw ?? 0);
+  return sortByDistance(STATIONS, { lat, lng }).filter(
+    station => station.distanceKm <= radiusKm && (isUnfiltered || hasRequestedPlug(station)),
+  );
 }
 
 async function getAddress(position) {

@@ -103,6 +103,9 @@ test('more, networks and settings', async ({ page }) => {
   await captureScreen(page, 'network-rename');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
+  await pressButton(page, /^About/);
+  await captureScreen(page, 'about', { isTall: true });
+  await pressButton(page, 'Back');
   await pressButton(page, /^Settings/);
   await captureScreen(page, 'settings');
   await pressButton(page, /^Electricity price/);

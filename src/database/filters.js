@@ -65,6 +65,11 @@ const STOP_MATCHERS = [
   'ChargingStop.networkId IN (SELECT id FROM Network WHERE name GLOB ?)',
 ];
 
+const HAS_TRIP_WITH_PURPOSE = `EXISTS (
+  SELECT 1 FROM Trip
+  WHERE Trip.id = ChargingStop.tripId AND Trip.deletedAt IS NULL AND Trip.purpose = ?
+)`;
+
 /** @param {Filter} filter */
 export function buildTripCondition(filter) {
   return joinConditions([
@@ -80,6 +85,7 @@ export function buildStopCondition(filter) {
   return joinConditions([
     ...buildCommonConditions('ChargingStop', filter),
     buildOptionalCondition('ChargingStop.networkId = ?', filter.networkId),
+    buildOptionalCondition(HAS_TRIP_WITH_PURPOSE, filter.purpose),
     ...buildSearchConditions(STOP_MATCHERS, filter.searchText),
   ]);
 }

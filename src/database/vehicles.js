@@ -2,7 +2,6 @@ import {
   buildInsertStatements,
   buildUpdateStatements,
   createRecord,
-  getRecord,
   queryRecords,
   updateRecord,
 } from './records';
@@ -47,12 +46,12 @@ function buildDefaultStatement(defaultVehicleId) {
 }
 
 /** Writes `changes` and, in the same batch, flags the vehicle that is the default afterwards. */
-async function changeAvailability(database, id, changes, conditionSql) {
-  const changedVehicles = (await listVehicles(database)).map(vehicle =>
+async function changeAvailability(database, vehicles, id, changes) {
+  const changedVehicles = vehicles.map(vehicle =>
     vehicle.id === id ? { ...vehicle, ...changes } : vehicle,
   );
   await database.executeBatch([
-    ...buildUpdateStatements(TABLES.vehicles, id, changes, conditionSql),
+    ...buildUpdateStatements(TABLES.vehicles, id, changes),
     buildDefaultStatement(findDefaultVehicleId(changedVehicles)),
   ]);
 }
@@ -75,14 +74,15 @@ export function setDefaultVehicle(database, id) {
   return database.executeBatch([buildDefaultStatement(id)]);
 }
 
-export function setVehicleArchived(database, { id, archived }) {
-  return changeAvailability(database, id, { archived, deletedAt: null });
+export async function setVehicleArchived(database, { id, archived }) {
+  const vehicles = await listVehicles(database);
+  await changeAvailability(database, vehicles, id, { archived, deletedAt: null });
 }
 
 export async function deleteVehicle(database, id) {
-  await changeAvailability(database, id, { deletedAt: Date.now() }, `${LAST_USED_AT} IS NULL`);
-  const vehicle = await getRecord(database, TABLES.vehicles, id);
-  if (vehicle.deletedAt === null) {
+  const vehicles = await listVehicles(database);
+  if (vehicles.some(vehicle => vehicle.id === id && vehicle.lastUsedAt !== null)) {
     throw new AppError('VEHICLE_HAS_RECORDS', `Vehicle ${id} has trips or charging stops`);
   }
+  await changeAvailability(database, vehicles, id, { deletedAt: Date.now() });
 }

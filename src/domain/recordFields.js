@@ -11,7 +11,8 @@ const flag = { type: 'boolean' };
 const name = { type: 'text', maxLength: MAX_NAME_LENGTH };
 const notes = { type: 'text', maxLength: MAX_NOTES_LENGTH };
 const currency = { type: 'currency' };
-const instant = { type: 'integer' };
+// The range of a Date.
+const instant = { type: 'integer', min: -8.64e15, max: 8.64e15 };
 const amount = { type: 'number' };
 const quantity = { type: 'number', min: 0 };
 const capacity = { type: 'number', min: Number.MIN_VALUE };
@@ -36,8 +37,8 @@ export const RECORD_FIELDS = {
     name,
     make: allowNull(name),
     model: allowNull(name),
-    year: allowNull({ type: 'integer' }),
-    vin: allowNull({ type: 'text', maxLength: 17 }),
+    year: allowNull({ type: 'integer', min: 0, max: 9999 }),
+    vin: allowNull(name),
     batteryKwh: capacity,
     efficiencyUnit: allowNull({ type: 'enum', values: EFFICIENCY_UNITS }),
     connectors: { type: 'list', values: CONNECTORS },

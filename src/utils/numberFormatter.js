@@ -41,12 +41,17 @@ export function createNumberFormatter({ locale, unit, currency: defaultCurrency 
     return formatWithOptions(amount, { style: 'currency', currency });
   }
 
+  function getCurrencyDigitCount(currency) {
+    const format = getNumberFormat(locale, { style: 'currency', currency });
+    return format.resolvedOptions().maximumFractionDigits;
+  }
+
   /** A rate may show one more decimal than its currency has. */
   function formatRate(amount, currency = defaultCurrency) {
-    const options = { style: 'currency', currency };
-    const digitCount = getNumberFormat(locale, options).resolvedOptions().maximumFractionDigits;
+    const digitCount = getCurrencyDigitCount(currency);
     return formatWithOptions(amount, {
-      ...options,
+      style: 'currency',
+      currency,
       minimumFractionDigits: digitCount,
       maximumFractionDigits: digitCount + 1,
     });
@@ -96,6 +101,7 @@ export function createNumberFormatter({ locale, unit, currency: defaultCurrency 
     formatRate,
     formatCostPerDistance,
     formatAmounts,
+    getCurrencyDigitCount,
     getDistanceFigure,
     getEnergyFigure,
     getPowerFigure,

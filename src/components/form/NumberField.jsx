@@ -24,6 +24,7 @@ export default function NumberField({
   kind = 'decimal',
   scale = 1,
   fractionDigits = 6,
+  hasFixedFraction = false,
   onEdit,
   ...props
 }) {
@@ -46,8 +47,9 @@ export default function NumberField({
     if (!Number.isFinite(field.value)) {
       return '';
     }
-    const shownNumber = Number((field.value * scale).toFixed(fractionDigits));
-    return String(shownNumber).replace('.', decimalSeparator);
+    const fixedText = (field.value * scale).toFixed(fractionDigits);
+    const shouldKeepZeros = hasFixedFraction && !Number.isInteger(Number(fixedText));
+    return (shouldKeepZeros ? fixedText : String(Number(fixedText))).replace('.', decimalSeparator);
   }
 
   return (

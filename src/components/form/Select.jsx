@@ -6,7 +6,7 @@ import AppIcon from '../common/AppIcon';
 import AppText from '../common/AppText';
 
 /** A picker that looks like the other fields. `options` must hold `value`. */
-export default function Select({ label, error, hint, options, value, onChange }) {
+export default function Select({ label, error, hint, options, value, trailing, onChange }) {
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <PickerTrigger
@@ -21,6 +21,7 @@ export default function Select({ label, error, hint, options, value, onChange })
         </AppText>
         <AppIcon name="menu-down" color="onSurfaceVariant" />
       </PickerTrigger>
+      {trailing}
     </FieldFrame>
   );
 }

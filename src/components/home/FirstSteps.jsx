@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 
 import useVehicles from '../../hooks/useVehicles';
+import { selectIsSignedIn } from '../../store/accountSlice';
 import AppButton from '../common/AppButton';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
@@ -17,9 +19,10 @@ const WAYS_TO_BRING_RECORDS = [
 export default function FirstSteps() {
   const navigation = useNavigation();
   const hasArchivedVehicles = useVehicles().vehicles.length > 0;
+  const isSignedIn = useSelector(selectIsSignedIn);
   const links = hasArchivedVehicles
     ? [{ title: 'Archived vehicles', icon: 'archive-outline', routeName: 'Vehicles' }]
-    : WAYS_TO_BRING_RECORDS;
+    : WAYS_TO_BRING_RECORDS.filter(({ routeName }) => routeName !== 'Account' || !isSignedIn);
 
   return (
     <>

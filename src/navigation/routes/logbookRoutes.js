@@ -1,3 +1,4 @@
+import AboutScreen from '../../screens/About/AboutScreen';
 import NetworkEditScreen from '../../screens/Networks/NetworkEditScreen';
 import NetworksScreen from '../../screens/Networks/NetworksScreen';
 import ElectricityPriceScreen from '../../screens/Settings/ElectricityPriceScreen';
@@ -26,4 +27,5 @@ export const logbookRoutes = {
   NetworkEdit: NetworkEditScreen,
   Settings: SettingsScreen,
   ElectricityPrice: ElectricityPriceScreen,
+  About: AboutScreen,
 };
