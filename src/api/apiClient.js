@@ -2,7 +2,21 @@ import axios from 'axios';
 
 import AppError from '../domain/AppError';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/**
+ * @typedef {import('./schema').components['schemas']} Schemas
+ * @typedef {import('./schema').operations} Operations
+ * @typedef {{ signal?: AbortSignal }} RequestOptions
+ */
+
+/**
+ * @template {keyof Operations} Name
+ * @typedef {Operations[Name]['requestBody']['content']['application/json']} RequestBody
+ */
+
+/**
+ * @template {keyof Operations} Name
+ * @typedef {Operations[Name]['parameters']['query']} Query
+ */
 
 const REQUEST_TIMEOUT_MS = 15000;
 
@@ -36,18 +50,41 @@ export function createApiClient({ baseUrl, tokenStorage }) {
   );
 
   return {
+    /** @type {(body: RequestBody<'createCode'>) => Promise<void>} */
     requestCode: ({ email }) => http.post('/auth/codes', { email }),
+
+    /** @type {(body: RequestBody<'createToken'>) => Promise<Schemas['Session']>} */
     createToken: ({ email, code }) => http.post('/auth/tokens', { email, code }),
+
+    /** @type {() => Promise<void>} */
     deleteToken: () => http.delete('/auth/tokens/current'),
+
+    /** @type {() => Promise<void>} */
     deleteAccount: () => http.delete('/account'),
-    pushItems: items => http.post('/sync/push', { items }),
-    pullItems: since => http.get('/sync/pull', { params: { since } }),
+
+    /** @type {(items: Schemas['PushedItem'][], options?: RequestOptions) => Promise<Schemas['PushResult']>} */
+    pushItems: (items, options) => http.post('/sync/push', { items }, options),
+
+    /** @type {(since?: string, options?: RequestOptions) => Promise<Schemas['PullPage']>} */
+    pullItems: (since, options) => http.get('/sync/pull', { params: { since }, ...options }),
+
+    /** @type {(body: RequestBody<'createSupportRequest'>) => Promise<void>} */
     sendSupportMessage: ({ email, message }) => http.post('/support', { email, message }),
 
+    /** @type {(params: Query<'listStations'>) => Promise<Schemas['NearbyStation'][]>} */
     listStations: params => http.get('/stations', { params }),
-    getAddress: ({ lat, lng }) => http.get('/geocode/reverse', { params: { lat, lng } }),
-    searchAddresses: params => http.get('/geocode/search', { params }),
+
+    /** @type {(position: Query<'getAddress'>, options?: RequestOptions) => Promise<{ address: Schemas['Text'] }>} */
+    getAddress: ({ lat, lng }, options) =>
+      http.get('/geocode/reverse', { params: { lat, lng }, ...options }),
+
+    /** @type {(params: Query<'listPlaces'>, options?: RequestOptions) => Promise<Schemas['Place'][]>} */
+    searchAddresses: (params, options) => http.get('/geocode/search', { params, ...options }),
+
+    /** @type {(vin: Operations['getVehicleModel']['parameters']['path']['vin']) => Promise<Schemas['VehicleModel']>} */
     decodeVin: vin => http.get(`/vin/${vin}`),
+
+    /** @type {(body: RequestBody<'createRoute'>) => Promise<Schemas['Route']>} */
     getRoute: ({ origin, destination }) => http.post('/route', { origin, destination }),
   };
 }

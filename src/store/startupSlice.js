@@ -1,11 +1,13 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
+import { loadAccountState } from './accountSlice';
 import { loadSettings } from './settingsSlice';
 import { migrateDatabase } from '../database/migrateDatabase';
 
 export const startApp = createAsyncThunk('startup/start', async (_, { dispatch, extra }) => {
   try {
     await dispatch(loadSettings());
+    await dispatch(loadAccountState());
     await migrateDatabase(extra.database);
   } catch (error) {
     extra.crashReporter.recordError(error);

@@ -6,6 +6,8 @@ import { databaseApi } from './databaseApi';
 import { serverApi } from './serverApi';
 import { settingsSlice } from './settingsSlice';
 import { startupSlice } from './startupSlice';
+import { syncMiddleware } from './syncMiddleware';
+import { syncSlice } from './syncSlice';
 
 const reducer = combineSlices(
   accountSlice,
@@ -14,6 +16,7 @@ const reducer = combineSlices(
   serverApi,
   settingsSlice,
   startupSlice,
+  syncSlice,
 );
 
 /** Thunks and query functions receive `adapters` as their extra argument. */
@@ -26,6 +29,6 @@ export function createStore(adapters) {
         // Both development checks walk every cached page after each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(databaseApi.middleware, serverApi.middleware),
+      }).concat(databaseApi.middleware, serverApi.middleware, syncMiddleware),
   });
 }

@@ -1,4 +1,9 @@
-/** Waits for a running sync to stop, runs `operation()`, resumes, and returns its result. */
-export function runWithSyncPaused(operation) {
-  return async () => operation();
-}
+import { createAction } from '@reduxjs/toolkit';
+
+export const requestSync = createAction('sync/request');
+
+/**
+ * `dispatch(runWithSyncPaused(operation))` waits for a running sync to stop, runs `operation()`,
+ * resumes with a sync, and resolves to the operation's result.
+ */
+export const runWithSyncPaused = createAction('sync/runPaused');

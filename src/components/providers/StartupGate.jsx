@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import useAdapters from '../../hooks/useAdapters';
-import { setOnline } from '../../store/connectivitySlice';
+import useIsForeground from '../../hooks/useIsForeground';
+import { setForeground, setOnline } from '../../store/connectivitySlice';
 import { useListNetworksQuery } from '../../store/networkEndpoints';
 import { useListSavedLocationsQuery } from '../../store/savedLocationEndpoints';
 import { selectStartup, startApp } from '../../store/startupSlice';
@@ -21,6 +22,7 @@ const MESSAGES = {
 export default function StartupGate({ children }) {
   const dispatch = useDispatch();
   const { connectivity } = useAdapters();
+  const isForeground = useIsForeground();
   const startup = useSelector(selectStartup);
   const options = { skip: !startup.isReady };
   const queries = [
@@ -33,6 +35,10 @@ export default function StartupGate({ children }) {
     dispatch(startApp());
     return connectivity.subscribe(isOnline => dispatch(setOnline(isOnline)));
   }, [connectivity, dispatch]);
+
+  useEffect(() => {
+    dispatch(setForeground(isForeground));
+  }, [dispatch, isForeground]);
 
   if (queries.every(query => query.data)) {
     return children;
