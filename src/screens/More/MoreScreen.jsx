@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import SyncStatusRow from '../../components/account/SyncStatusRow';
 import IconTile from '../../components/common/IconTile';
 import LinkRow from '../../components/common/LinkRow';
 import SectionHeader from '../../components/common/SectionHeader';
@@ -47,6 +48,7 @@ export default function MoreScreen({ navigation }) {
     <Screen>
       <TabHeader title="More" />
       <ScrollContent gap={8}>
+        <SyncStatusRow />
         {Object.entries(SECTIONS).map(([sectionTitle, links]) => (
           <Fragment key={sectionTitle}>
             <SectionHeader title={sectionTitle} />

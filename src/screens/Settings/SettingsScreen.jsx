@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 
+import SyncStatusRow from '../../components/account/SyncStatusRow';
 import LinkRow from '../../components/common/LinkRow';
 import SectionHeader from '../../components/common/SectionHeader';
 import SegmentedControl from '../../components/common/SegmentedControl';
@@ -35,6 +36,7 @@ export default function SettingsScreen({ navigation }) {
     <Screen>
       <ScreenHeader title="Settings" />
       <ScrollContent>
+        <SyncStatusRow />
         <SectionHeader title="Units and prices" />
         <SegmentedControl
           label="Units"
@@ -66,12 +68,7 @@ export default function SettingsScreen({ navigation }) {
           value={settings.theme}
           onChange={theme => changeSettings({ theme })}
         />
-        <SectionHeader title="Account and help" />
-        <LinkRow
-          icon="cloud-sync-outline"
-          title="Sync"
-          onPress={() => navigation.navigate('Account')}
-        />
+        <SectionHeader title="Help" />
         <LinkRow
           icon="lifebuoy"
           title="Contact support"
