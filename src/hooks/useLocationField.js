@@ -9,34 +9,42 @@ import { useLazyGetAddressQuery } from '../store/lookupEndpoints';
 /**
  * Fills the form values `names.lat`, `names.lng` and `names.address` from GPS. A saved location at
  * the position gives its name, offline too; otherwise the server gives an address. Saving waits
- * for neither, and a late result never replaces what the person typed.
+ * for neither, and a late result never replaces what the person typed or chose.
  */
 export default function useLocationField({ names, shouldLocateOnOpen, onLocate }) {
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const [lat, lng, address] = useWatch({ name: [names.lat, names.lng, names.address] });
   const savedLocations = useSavedLocations();
   const { findPosition, isDenied, isLocating, error } = useCurrentPosition();
   const [getAddress, addressQuery] = useLazyGetAddressQuery();
   const editCount = useRef(0);
-  const isPositionAutomatic = useRef(false);
+  const automaticPosition = useRef(null);
 
   function setPosition(position, options) {
     setValue(names.lat, position?.lat ?? null, options);
     setValue(names.lng, position?.lng ?? null, options);
   }
 
+  /** Changes when another part of the form, such as a station shortcut, sets the location. */
+  function getLocationKey() {
+    return JSON.stringify(getValues([names.lat, names.lng, names.address]));
+  }
+
   async function fillFromGps({ isAutomatic }) {
     const editCountAtStart = ++editCount.current;
-    const isCurrent = () => editCount.current === editCountAtStart;
+    let expectedLocation = getLocationKey();
+    const isCurrent = () =>
+      editCount.current === editCountAtStart && getLocationKey() === expectedLocation;
     const position = await findPosition();
     if (!position || !isCurrent()) {
       return;
     }
     const options = { shouldDirty: !isAutomatic };
     const savedLocation = findSiteAt(savedLocations, position);
-    isPositionAutomatic.current = isAutomatic;
+    automaticPosition.current = isAutomatic ? position : null;
     setPosition(position, options);
     setValue(names.address, savedLocation?.name ?? null, options);
+    expectedLocation = getLocationKey();
     onLocate?.({ position, savedLocation });
 
     if (!savedLocation) {
@@ -57,14 +65,13 @@ export default function useLocationField({ names, shouldLocateOnOpen, onLocate }
 
   function removePosition() {
     editCount.current++;
-    isPositionAutomatic.current = false;
     setPosition(null, { shouldDirty: true });
   }
 
   /** Typed text names another site than a position that the person never asked for. */
   function recordTyping() {
     editCount.current++;
-    if (isPositionAutomatic.current) {
+    if (automaticPosition.current?.lat === lat) {
       removePosition();
     }
   }

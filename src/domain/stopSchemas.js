@@ -1,0 +1,46 @@
+import { object } from 'yup';
+
+import {
+  compareWithField,
+  defineAmount,
+  defineEndTime,
+  defineNumber,
+  defineOdometer,
+  definePercentage,
+  defineText,
+} from './fieldRules';
+import { MAX_NOTES_LENGTH } from './recordFields';
+
+const MAX_STOP_KWH = 10_000;
+
+export const stopSchema = object({
+  stationName: defineText(),
+  kwh: defineNumber()
+    .required('Enter the kWh, or both battery levels.')
+    .min(0, 'Enter 0 or more.')
+    .max(MAX_STOP_KWH, 'That’s too much. Enter kWh, such as 38.2.'),
+  cost: defineAmount(),
+  convertedCost: defineAmount(),
+  startPct: definePercentage(),
+  endPct: compareWithField(
+    definePercentage(),
+    'startPct',
+    'Can’t be less than the start level.',
+    (endPct, startPct) => endPct >= startPct,
+  ),
+  endAt: defineEndTime(),
+  odometer: defineOdometer(),
+  address: defineText(),
+  notes: defineText(MAX_NOTES_LENGTH),
+});
+
+/** The start level is pre-filled and can be out of date, so a charge that adds nothing is refused. */
+export const homeChargeSchema = stopSchema.shape({
+  startPct: definePercentage().required('Enter the level before charging.'),
+  endPct: compareWithField(
+    definePercentage().required('Enter the level after charging.'),
+    'startPct',
+    'Must be above the start level.',
+    (endPct, startPct) => endPct > startPct,
+  ),
+});
