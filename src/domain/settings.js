@@ -16,5 +16,6 @@ export function createDefaultSettings(region = 'US') {
     mileageRate: null,
     fuelPricePerLiter: null,
     fuelLitersPerMile: null,
+    lastBackupAt: null,
   };
 }

@@ -13,6 +13,7 @@ import ScrollContent from '../layout/ScrollContent';
 /**
  * The screen of a form from useSaveForm, with its submit button above the keyboard.
  * `submitButton` holds AppButton's props, and `errorMessages` the texts for this form's failures.
+ * A form that `isStep` of a longer flow shows Back instead of Cancel.
  */
 export default function FormScreen({
   title,
@@ -20,6 +21,7 @@ export default function FormScreen({
   submitButton,
   errorMessages,
   headerActions,
+  isStep = false,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -28,7 +30,7 @@ export default function FormScreen({
   return (
     <FormProvider {...methods}>
       <Screen>
-        <ScreenHeader title={title} isForm>
+        <ScreenHeader title={title} isForm={!isStep}>
           {headerActions}
         </ScreenHeader>
         {/* The keyboard covers the home bar, so the footer's inset slides behind it. */}

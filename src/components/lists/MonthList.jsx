@@ -32,6 +32,7 @@ function createListItems(pages) {
 export default function MonthList({
   query,
   listFilter,
+  header,
   emptyState,
   bottomClearance,
   renderRecord,
@@ -85,6 +86,7 @@ export default function MonthList({
           paddingHorizontal: SPACING.screen,
           paddingBottom: bottomClearance ?? defaultClearance,
         }}
+        ListHeaderComponent={header}
         ListFooterComponent={query.hasNextPage ? <Skeleton rowCount={1} /> : null}
         onEndReachedThreshold={2}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
