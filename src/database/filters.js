@@ -1,3 +1,5 @@
+import { buildStopSearchConditions, buildTripSearchConditions } from './textSearch';
+
 /**
  * Every property of a filter is optional. `from` and `to` bound the start time.
  *
@@ -25,27 +27,6 @@ function buildVehicleListCondition(tableName, vehicleIds) {
   return buildOptionalCondition(sql, vehicleIds?.join(' '));
 }
 
-// LIKE ignores the case of ASCII letters only, so the pattern lists both cases of every letter.
-function buildGlobPattern(word) {
-  const characterPatterns = [...word].map(character => {
-    const [lowerCase, upperCase] = [character.toLowerCase(), character.toUpperCase()];
-    if (lowerCase !== upperCase && upperCase.length === lowerCase.length) {
-      return `[${lowerCase}${upperCase}]`;
-    }
-    return '*?['.includes(character) ? `[${character}]` : character;
-  });
-  return `*${characterPatterns.join('')}*`;
-}
-
-/** Each word of `searchText` must satisfy one of `matchers`, which have one variable each. */
-function buildSearchConditions(matchers, searchText = '') {
-  const words = searchText.split(/\s+/).filter(Boolean);
-  return words.map(word => ({
-    sql: matchers.join(' OR '),
-    parameters: matchers.map(() => buildGlobPattern(word)),
-  }));
-}
-
 function buildCommonConditions(tableName, filter) {
   return [
     { sql: `${tableName}.deletedAt IS NULL` },
@@ -55,15 +36,6 @@ function buildCommonConditions(tableName, filter) {
     buildOptionalCondition(`${tableName}.startAt < ?`, filter.to),
   ];
 }
-
-const TRIP_MATCHERS = ['title', 'startAddress', 'endAddress', 'notes'].map(
-  column => `Trip.${column} GLOB ?`,
-);
-
-const STOP_MATCHERS = [
-  ...['stationName', 'address', 'notes'].map(column => `ChargingStop.${column} GLOB ?`),
-  'ChargingStop.networkId IN (SELECT id FROM Network WHERE name GLOB ?)',
-];
 
 const HAS_TRIP_WITH_PURPOSE = `EXISTS (
   SELECT 1 FROM Trip
@@ -76,7 +48,7 @@ export function buildTripCondition(filter) {
     ...buildCommonConditions('Trip', filter),
     { sql: "Trip.status = 'completed'" },
     buildOptionalCondition('Trip.purpose = ?', filter.purpose),
-    ...buildSearchConditions(TRIP_MATCHERS, filter.searchText),
+    ...buildTripSearchConditions(filter.searchText),
   ]);
 }
 
@@ -86,6 +58,6 @@ export function buildStopCondition(filter) {
     ...buildCommonConditions('ChargingStop', filter),
     buildOptionalCondition('ChargingStop.networkId = ?', filter.networkId),
     buildOptionalCondition(HAS_TRIP_WITH_PURPOSE, filter.purpose),
-    ...buildSearchConditions(STOP_MATCHERS, filter.searchText),
+    ...buildStopSearchConditions(filter.searchText),
   ]);
 }

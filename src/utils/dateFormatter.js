@@ -17,17 +17,22 @@ function formatDuration(durationMs) {
   return parts.filter(Boolean).join(' ') || '0 min';
 }
 
-/** Formats epoch milliseconds in the device's time zone. The current year is left out. */
+/** Formats epoch milliseconds in the device's time zone. */
 export function createDateFormatter({ locale }) {
-  function createFormatFunction(options) {
-    const thisYearFormat = new Intl.DateTimeFormat(locale, options);
-    const otherYearFormat = new Intl.DateTimeFormat(locale, { ...options, year: 'numeric' });
-    return instant => (isThisYear(instant) ? thisYearFormat : otherYearFormat).format(instant);
+  function createFixedFormat(options) {
+    const format = new Intl.DateTimeFormat(locale, options);
+    return instant => format.format(instant);
   }
 
-  const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
-  const formatTime = instant => timeFormat.format(instant);
-  const formatDate = createFormatFunction({ month: 'short', day: 'numeric' });
+  /** The returned function adds the year unless it is the current one. */
+  function createRelativeFormat(options) {
+    const formatWithoutYear = createFixedFormat(options);
+    const formatWithYear = createFixedFormat({ ...options, year: 'numeric' });
+    return instant => (isThisYear(instant) ? formatWithoutYear : formatWithYear)(instant);
+  }
+
+  const formatTime = createFixedFormat({ hour: 'numeric', minute: '2-digit' });
+  const formatDate = createRelativeFormat({ month: 'short', day: 'numeric' });
 
   /** Leaves out the date when it is that of `referenceInstant`. */
   function formatTimeNear(instant, referenceInstant) {
@@ -41,8 +46,11 @@ export function createDateFormatter({ locale }) {
     formatTime,
     formatDate,
     formatDuration,
-    formatWeekdayDate: createFormatFunction({ weekday: 'short', month: 'short', day: 'numeric' }),
-    formatMonth: createFormatFunction({ month: 'long' }),
+    formatWeekdayDate: createRelativeFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
+    formatMonth: createRelativeFormat({ month: 'long' }),
+    formatShortMonth: createFixedFormat({ month: 'short' }),
+    formatMonthYear: createFixedFormat({ month: 'short', year: 'numeric' }),
+    formatDayMonth: createFixedFormat({ month: 'short', day: 'numeric' }),
     formatDateTime: instant =>
       `${isToday(instant) ? 'Today ' : ''}${formatTimeNear(instant, Date.now())}`,
     formatPeriod: ({ from, to }) => `${formatDate(from)} – ${formatDate(to - 1)}`,

@@ -41,6 +41,20 @@ export function createNumberFormatter({ locale, unit, currency: defaultCurrency 
     return formatWithOptions(amount, { style: 'currency', currency });
   }
 
+  function formatPercent(fraction, maximumFractionDigits = 0) {
+    return formatWithOptions(fraction, { style: 'percent', maximumFractionDigits });
+  }
+
+  /** For axis ticks and estimates, where the currency's own decimals would be noise. */
+  function formatRoundMoney(amount, currency = defaultCurrency, digitCount = 0) {
+    return formatWithOptions(amount, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    });
+  }
+
   function getCurrencyDigitCount(currency) {
     const format = getNumberFormat(locale, { style: 'currency', currency });
     return format.resolvedOptions().maximumFractionDigits;
@@ -98,6 +112,8 @@ export function createNumberFormatter({ locale, unit, currency: defaultCurrency 
     decimalSeparator: formatNumber(1.5, 1).includes(',') ? ',' : '.',
     formatNumber,
     formatMoney,
+    formatPercent,
+    formatRoundMoney,
     formatRate,
     formatCostPerDistance,
     formatAmounts,
