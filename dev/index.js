@@ -35,7 +35,7 @@ async function createAdapters() {
     DateTimePicker,
     files,
     geolocation,
-    MapView,
+    MapView: getParameter('map') === 'available' ? MapView : null,
     tokenStorage,
   };
 }

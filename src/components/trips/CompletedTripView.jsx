@@ -14,6 +14,7 @@ import OverflowMenu from '../common/OverflowMenu';
 import SecondaryText from '../common/SecondaryText';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
+import MiniMap from '../map/MiniMap';
 
 export default function CompletedTripView({ trip }) {
   const navigation = useNavigation();
@@ -50,6 +51,7 @@ export default function CompletedTripView({ trip }) {
         header={
           <View style={styles.header}>
             <TripSummary trip={trip} />
+            <MiniMap trip={trip} />
           </View>
         }
         footer={

@@ -1,0 +1,57 @@
+import DataCredit from './DataCredit';
+import useDebouncedValue from '../../hooks/useDebouncedValue';
+import { useSearchAddressesQuery } from '../../store/lookupEndpoints';
+import { getErrorMessage } from '../../utils/errorMessages';
+import ListRow from '../common/ListRow';
+import Notice from '../common/Notice';
+import Skeleton from '../common/Skeleton';
+
+const MIN_SEARCH_LENGTH = 2;
+const ERROR_MESSAGES = { default: 'Needs connection. The search didn’t go through.' };
+
+export default function AddressResults({ searchText, near, onSelect }) {
+  const debouncedText = useDebouncedValue(searchText);
+  const query = useSearchAddressesQuery(
+    { q: debouncedText, lat: near?.lat, lng: near?.lng },
+    { skip: debouncedText.length < MIN_SEARCH_LENGTH },
+  );
+  const isSettled = debouncedText === searchText && !query.isFetching;
+
+  if (searchText.length < MIN_SEARCH_LENGTH) {
+    return null;
+  }
+  if (query.isError) {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-off-outline"
+        message={getErrorMessage(query.error, ERROR_MESSAGES)}
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
+    );
+  }
+  if (!query.data?.length) {
+    return isSettled ? (
+      <Notice
+        icon="map-search-outline"
+        title="No places found"
+        message="Check the spelling, or try the nearest town."
+      />
+    ) : (
+      <Skeleton rowCount={3} />
+    );
+  }
+  return (
+    <>
+      {query.data.map(({ address, lat, lng }, index) => (
+        <ListRow
+          key={index}
+          icon="map-marker-outline"
+          title={address}
+          onPress={() => onSelect({ name: address, lat, lng })}
+        />
+      ))}
+      <DataCredit hasAddresses />
+    </>
+  );
+}

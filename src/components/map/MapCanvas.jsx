@@ -1,0 +1,139 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import MapPin from './MapPin';
+import { FLOATING_SHADOW, RADIUS } from '../../config/theme';
+import { fitCamera } from '../../domain/mapCamera';
+import { createPinIndex, expandCluster, listVisiblePins } from '../../domain/pinClusters';
+import useAdapters from '../../hooks/useAdapters';
+import IconAction from '../common/IconAction';
+
+const NO_ITEMS = [];
+const NO_PADDING = { top: 0, bottom: 0 };
+const WORLD_CAMERA = { lat: 30, lng: -40, zoom: 1.5 };
+const FIT_MARGIN = { x: 48, y: 36 };
+const MAX_FIT_ZOOM = 15;
+
+// Markers just off screen are kept, so that a short pan shows no gap.
+const OVERSCAN_RATIO = 1.5;
+
+function fitPositions(positions, { width, height }, padding) {
+  return positions.length === 0
+    ? WORLD_CAMERA
+    : fitCamera(positions, {
+        width: width - 2 * FIT_MARGIN.x,
+        height: height - padding.top - padding.bottom - 2 * FIT_MARGIN.y,
+        maxZoom: MAX_FIT_ZOOM,
+      });
+}
+
+/**
+ * A map of `size` that shows all of `focus`, a list of positions, whenever that list changes.
+ *
+ * A pin is `{ id, lat, lng, label, appearance }`, where `appearance` holds MapPin's props. `pins`
+ * are clustered, and `fixedPins` always show on top. `lines` are `{ key, points, isDashed }`.
+ * `onSelect` gets `{ id, pins }` for a pressed pin or a cluster at one site, and null for a press
+ * beside them; `selectedId` highlights that `id`.
+ */
+export default function MapCanvas({
+  size,
+  padding = NO_PADDING,
+  focus,
+  pins = NO_ITEMS,
+  fixedPins = NO_ITEMS,
+  lines = NO_ITEMS,
+  selectedId,
+  isInteractive = true,
+  onSelect,
+}) {
+  const { MapView } = useAdapters();
+  const { colors, dark } = useTheme();
+  const index = useMemo(() => createPinIndex(pins), [pins]);
+  const focusCamera = useMemo(() => fitPositions(focus, size, padding), [focus, size, padding]);
+  const [view, setView] = useState({ focusCamera, target: focusCamera, current: focusCamera });
+  const moveCamera = camera => setView({ focusCamera, target: { ...camera }, current: camera });
+  if (['lat', 'lng', 'zoom'].some(name => view.focusCamera[name] !== focusCamera[name])) {
+    moveCamera(focusCamera);
+  }
+
+  const lineColor = colors.chartSeries[0];
+  const styledLines = useMemo(
+    () => lines.map(line => ({ ...line, color: lineColor, width: line.isDashed ? 2 : 4 })),
+    [lineColor, lines],
+  );
+
+  function selectCluster({ id, clusterId }) {
+    const { pins: clusterPins, splitZoom } = expandCluster(index, clusterId);
+    if (splitZoom === null) {
+      onSelect({ id, pins: clusterPins });
+    } else {
+      const camera = fitPositions(clusterPins, size, padding);
+      moveCamera({ ...camera, zoom: Math.max(camera.zoom, splitZoom) });
+    }
+  }
+
+  function createMarker(pin, layer) {
+    const isCluster = 'clusterId' in pin;
+    const appearance = {
+      ...(isCluster ? { tone: 'info', text: String(pin.pinCount) } : pin.appearance),
+      isSelected: pin.id === selectedId,
+    };
+    return {
+      key: JSON.stringify([pin.id, appearance, dark]),
+      lat: pin.lat,
+      lng: pin.lng,
+      label: isCluster ? `Group of ${pin.pinCount}` : pin.label,
+      anchorY: appearance.hasPointer ? 1 : 0.5,
+      zIndex: appearance.isSelected ? 2 : layer,
+      content: <MapPin {...appearance} />,
+      onPress: () => (isCluster ? selectCluster(pin) : onSelect({ id: pin.id, pins: [pin] })),
+    };
+  }
+
+  const visiblePins = listVisiblePins(index, view.current, {
+    width: size.width * OVERSCAN_RATIO,
+    height: size.height * OVERSCAN_RATIO,
+  });
+
+  return (
+    <>
+      <MapView
+        camera={view.target}
+        padding={padding}
+        markers={[
+          ...visiblePins.map(pin => createMarker(pin, 0)),
+          ...fixedPins.map(pin => createMarker(pin, 1)),
+        ]}
+        lines={styledLines}
+        isInteractive={isInteractive}
+        onCameraChange={current => setView(previous => ({ ...previous, current }))}
+        onPress={() => onSelect(null)}
+      />
+      {isInteractive && focus.length > 0 && (
+        <View
+          style={[
+            styles.fitButton,
+            { bottom: padding.bottom + 12, backgroundColor: colors.surfaceRaised },
+          ]}
+        >
+          <IconAction
+            icon="fit-to-screen-outline"
+            label="Show everything"
+            color="primary"
+            onPress={() => moveCamera(focusCamera)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fitButton: {
+    position: 'absolute',
+    right: 12,
+    borderRadius: RADIUS.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

@@ -1,0 +1,30 @@
+import useVehicles from '../../hooks/useVehicles';
+import { getVehicleOptions } from '../../utils/vehicleText';
+import AppChip from '../common/AppChip';
+import ChipRow from '../common/ChipRow';
+import SelectChip from '../common/SelectChip';
+
+export default function PlanChips({ vehicle, assumptions, onVehicleChange, onAdjust }) {
+  const { activeVehicles } = useVehicles();
+  const label = `${assumptions.startPct}% · ${assumptions.reservePct}% reserve`;
+
+  return (
+    <ChipRow>
+      {activeVehicles.length > 1 && (
+        <SelectChip
+          title="Vehicle"
+          options={getVehicleOptions(activeVehicles)}
+          value={vehicle.id}
+          isHighlighted={false}
+          onChange={onVehicleChange}
+        />
+      )}
+      <AppChip
+        label={label}
+        aria-label={`Adjust the plan: ${label}`}
+        icon="tune-variant"
+        onPress={() => onAdjust()}
+      />
+    </ChipRow>
+  );
+}
