@@ -13,12 +13,13 @@ import { MAX_NOTES_LENGTH } from './recordFields';
 
 const MAX_STOP_KWH = 10_000;
 
+const energy = defineNumber()
+  .min(0, 'Enter 0 or more.')
+  .max(MAX_STOP_KWH, 'That’s too much. Enter kWh, such as 38.2.');
+
 export const stopSchema = object({
   stationName: defineText(),
-  kwh: defineNumber()
-    .required('Enter the kWh, or both battery levels.')
-    .min(0, 'Enter 0 or more.')
-    .max(MAX_STOP_KWH, 'That’s too much. Enter kWh, such as 38.2.'),
+  kwh: energy.required('Enter the kWh, or both battery levels.'),
   cost: defineAmount(),
   convertedCost: defineAmount(),
   startPct: definePercentage(),
@@ -36,6 +37,10 @@ export const stopSchema = object({
 
 /** The start level is pre-filled and can be out of date, so a charge that adds nothing is refused. */
 export const homeChargeSchema = stopSchema.shape({
+  // Until the levels give an estimate, their own errors say what is missing.
+  kwh: energy.when(['startPct', 'endPct'], ([startPct, endPct], schema) =>
+    startPct !== null && endPct > startPct ? schema.required('Enter the kWh.') : schema,
+  ),
   startPct: definePercentage().required('Enter the level before charging.'),
   endPct: compareWithField(
     definePercentage().required('Enter the level after charging.'),

@@ -11,7 +11,12 @@ import { useLazyGetAddressQuery } from '../store/lookupEndpoints';
  * the position gives its name, offline too; otherwise the server gives an address. Saving waits
  * for neither, and a late result never replaces what the person typed or chose.
  */
-export default function useLocationField({ names, shouldLocateOnOpen, onLocate }) {
+export default function useLocationField({
+  names,
+  shouldLocateOnOpen,
+  shouldUseSavedName,
+  onLocate,
+}) {
   const { getValues, setValue } = useFormContext();
   const [lat, lng, address] = useWatch({ name: [names.lat, names.lng, names.address] });
   const savedLocations = useSavedLocations();
@@ -40,7 +45,7 @@ export default function useLocationField({ names, shouldLocateOnOpen, onLocate }
       return;
     }
     const options = { shouldDirty: !isAutomatic };
-    const savedLocation = findSiteAt(savedLocations, position);
+    const savedLocation = shouldUseSavedName ? findSiteAt(savedLocations, position) : null;
     automaticPosition.current = isAutomatic ? position : null;
     setPosition(position, options);
     setValue(names.address, savedLocation?.name ?? null, options);

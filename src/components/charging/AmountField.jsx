@@ -1,6 +1,8 @@
+import useFormatter from '../../hooks/useFormatter';
 import NumberField from '../form/NumberField';
 
 /** Edits a total in `currency`, which can be negative. */
 export default function AmountField({ currency, ...props }) {
-  return <NumberField kind="signed" fractionDigits={2} hasFixedFraction {...props} />;
+  const fractionDigits = useFormatter().getCurrencyDigitCount(currency);
+  return <NumberField kind="signed" fractionDigits={fractionDigits} hasFixedFraction {...props} />;
 }

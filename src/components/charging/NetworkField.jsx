@@ -8,7 +8,7 @@ import IconAction from '../common/IconAction';
 import SelectField from '../form/SelectField';
 
 /** Edits the form value `networkId`. A network added through its button comes back chosen. */
-export default function NetworkField({ hint, onEdit }) {
+export default function NetworkField({ onEdit }) {
   const navigation = useNavigation();
   const route = useRoute();
   const { setValue } = useFormContext();
@@ -30,7 +30,6 @@ export default function NetworkField({ hint, onEdit }) {
     <SelectField
       name="networkId"
       label="Network"
-      hint={hint}
       options={getNetworkOptions(listNetworksWith(networkId))}
       trailing={
         <IconAction

@@ -32,7 +32,7 @@ export default function StopForm({ title, draft, station }) {
       <StopSiteFields form={form} detection={detection} />
       <EnergyCostFields form={form} nextField="startPct" />
       <TariffControls form={form} />
-      <BatteryLevelFields form={form} nextField="odometer" />
+      <BatteryLevelFields form={form} endProps={{ nextField: 'odometer' }} />
       <StopTimeFields form={form} />
       <OdometerField name="odometer" label="Odometer (optional)" nextField="address" />
       <LocationField

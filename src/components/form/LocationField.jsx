@@ -31,17 +31,20 @@ function getHint({ position, address, positionError, addressError }) {
 /**
  * An address with its position, from GPS or typed. `onLocate({ position, savedLocation })` runs
  * after each GPS fix. The permission banner shows unless another field on the screen has it.
+ * `emptyHint` shows while there is no position.
  */
 export default function LocationField({
   label,
   names = DEFAULT_NAMES,
   shouldLocateOnOpen = false,
+  shouldUseSavedName = true,
   hasDeniedNotice = true,
+  emptyHint,
   nextField,
   onLocate,
 }) {
   const { colors } = useTheme();
-  const location = useLocationField({ names, shouldLocateOnOpen, onLocate });
+  const location = useLocationField({ names, shouldLocateOnOpen, shouldUseSavedName, onLocate });
 
   function renderAction() {
     if (location.isLocating) {
@@ -79,7 +82,7 @@ export default function LocationField({
         name={names.address}
         label={label}
         placeholder={location.position ? 'GPS position saved' : 'Address or name'}
-        hint={getHint(location)}
+        hint={getHint(location) ?? emptyHint}
         trailing={renderAction()}
         nextField={nextField}
         onEdit={location.recordTyping}

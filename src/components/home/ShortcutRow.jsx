@@ -7,6 +7,7 @@ import Touchable from '../common/Touchable';
 
 const SHORTCUTS = [
   { label: 'Log charge', icon: 'ev-station', tone: 'success', routeName: 'StopEdit' },
+  { label: 'Home charge', icon: 'home-lightning-bolt', tone: 'success', routeName: 'HomeCharge' },
   { label: 'Nearby', icon: 'map-marker-radius', routeName: 'Nearby' },
   { label: 'Plan route', icon: 'sign-direction', routeName: 'RoutePlanner' },
   { label: 'Vehicles', icon: 'car-electric', routeName: 'Vehicles' },
@@ -22,7 +23,7 @@ export default function ShortcutRow() {
           style={styles.shortcut}
           onPress={() => navigation.navigate(routeName)}
         >
-          <IconTile icon={icon} tone={tone} size={54} />
+          <IconTile icon={icon} tone={tone} size={50} />
           <AppText variant="labelSmall" maxFontSizeMultiplier={1.4} style={styles.label}>
             {label}
           </AppText>
