@@ -4,16 +4,17 @@ import {
   listPendingEntries,
 } from '../../database/syncQueue';
 import { TABLES } from '../../database/tables';
-import removeInvalidCharacters from '../../domain/removeInvalidCharacters';
+import { repairText } from '../../domain/recordValidation';
 
 const BATCH_SIZE = 500;
 
+/** Pasted text can hold invisible characters that the server refuses and nobody could edit out. */
 function createItem({ tableKey, record }) {
   const { columns, fields } = TABLES[tableKey];
   const row = { ...record };
   for (const column of columns) {
     if (fields[column].type === 'text' && row[column] !== null) {
-      row[column] = removeInvalidCharacters(row[column]);
+      row[column] = repairText(row[column]);
     }
   }
   return { table: tableKey, rowId: row.id, op: row.deletedAt === null ? 'upsert' : 'delete', row };
