@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../test/database';
-import { buildTrip, buildVehicle } from '../../test/factories';
+import { buildActiveTrip, buildTrip, buildVehicle } from '../../test/factories';
 import { pressControl, renderApp } from '../../test/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -57,4 +57,12 @@ describe('when a screen throws', () => {
 
     expect(crashReporter.recordError).toHaveBeenCalledWith(expect.any(TypeError));
   });
+});
+
+test('an idle home screen runs no timer, even during a trip', async () => {
+  await renderApp({ records: { vehicles: [buildVehicle()], trips: [buildActiveTrip()] } });
+  await screen.findByText('Trip in progress');
+  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+
+  expect(jest.getTimerCount()).toBe(0);
 });

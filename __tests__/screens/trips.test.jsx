@@ -86,6 +86,14 @@ describe('starting a trip', () => {
   });
 });
 
+test('more than two active trips fold away until they are asked for', async () => {
+  const trips = [buildActiveTrip(), buildActiveTrip(), buildActiveTrip()];
+  await renderApp({ records: { vehicles: [buildVehicle()], trips } });
+  await pressControl('Show all 3 trips in progress');
+
+  expect(screen.getAllByText('Trip in progress')).toHaveLength(3);
+});
+
 describe('ending a trip', () => {
   const trip = buildActiveTrip();
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import ActiveTripBanner from './ActiveTripBanner';
+import ActiveTripBanners from './ActiveTripBanners';
 import RecentSummary from './RecentSummary';
 import VehicleSwitcher from './VehicleSwitcher';
 import useVehicles from '../../hooks/useVehicles';
@@ -20,9 +20,7 @@ export default function HomeHero() {
     <Hero>
       <VehicleSwitcher vehicle={defaultVehicle} />
       <RecentSummary vehicle={defaultVehicle} />
-      {activeTrips.map(trip => (
-        <ActiveTripBanner key={trip.id} trip={trip} />
-      ))}
+      <ActiveTripBanners trips={activeTrips} />
       {idleVehicle && (
         <AppButton
           label="Start trip"
