@@ -80,6 +80,10 @@ export function createNumberFormatter({ locale, unit, currency: defaultCurrency 
     return createFigure(formatNumber(distance, distance < 1000 ? 1 : 0), unit);
   }
 
+  function getRoundDistanceFigure(miles) {
+    return createFigure(formatNumber(convertFromMiles(miles ?? NaN, unit)), unit);
+  }
+
   function getEnergyFigure(kwh) {
     const digitCount = Math.abs(kwh) < 1000 ? 1 : 0;
     return createFigure(formatNumber(kwh, digitCount, digitCount), 'kWh');
@@ -119,10 +123,12 @@ export function createNumberFormatter({ locale, unit, currency: defaultCurrency 
     formatAmounts,
     getCurrencyDigitCount,
     getDistanceFigure,
+    getRoundDistanceFigure,
     getEnergyFigure,
     getPowerFigure,
     getEfficiencyFigure,
     formatDistance: miles => joinFigure(getDistanceFigure(miles)),
+    formatRoundDistance: miles => joinFigure(getRoundDistanceFigure(miles)),
     formatOdometer: miles => `${formatNumber(convertFromMiles(miles, unit), 1)} ${unit}`,
     formatEnergy: kwh => joinFigure(getEnergyFigure(kwh)),
     formatPower: kw => joinFigure(getPowerFigure(kw)),
