@@ -5,7 +5,7 @@ import {
 } from '../database/partialLocations';
 import { findExactMatch } from '../domain/addressMatch';
 import { groupBy } from '../domain/arithmetic';
-import { repairText } from '../domain/recordValidation';
+import removeInvalidCharacters from '../domain/removeInvalidCharacters';
 
 // The server limits lookups per minute, and the screens' own searches need most of that allowance.
 const MAX_LOOKUPS_PER_RUN = 100;
@@ -19,7 +19,7 @@ async function findPlace(api, { lat, lng, address: text }, signal) {
     if (text === null) {
       return { lat, lng, ...(await api.getAddress({ lat, lng }, { signal })) };
     }
-    const q = repairText(text);
+    const q = removeInvalidCharacters(text);
     return findExactMatch(q, await api.searchAddresses({ q }, { signal }));
   } catch (error) {
     if (EMPTY_RESULT_CODES.includes(error.code)) {

@@ -24,7 +24,12 @@ function defineKind(label, icon, routeName, idParameter, getTitle = record => re
 const KINDS = {
   vehicles: defineKind('Vehicle', 'car-electric', 'VehicleEdit', 'vehicleId'),
   networks: defineKind('Network', 'ev-station', 'NetworkEdit', 'networkId'),
-  savedLocations: defineKind('Saved location', 'map-marker', 'SavedLocationEdit', 'locationId'),
+  savedLocations: defineKind(
+    'Saved location',
+    'map-marker',
+    'SavedLocationEdit',
+    'savedLocationId',
+  ),
   trips: defineKind('Trip', 'road-variant', 'TripEdit', 'tripId', getTripTitle),
   chargingStops: defineKind(
     'Charge',

@@ -4,17 +4,16 @@ import {
   listPendingEntries,
 } from '../../database/syncQueue';
 import { TABLES } from '../../database/tables';
-import { repairText } from '../../domain/recordValidation';
+import removeInvalidCharacters from '../../domain/removeInvalidCharacters';
 
 const BATCH_SIZE = 500;
 
-/** Pasted text can hold invisible characters that the server refuses and nobody could edit out. */
 function createItem({ tableKey, record }) {
   const { columns, fields } = TABLES[tableKey];
   const row = { ...record };
   for (const column of columns) {
     if (fields[column].type === 'text' && row[column] !== null) {
-      row[column] = repairText(row[column]);
+      row[column] = removeInvalidCharacters(row[column]);
     }
   }
   return { table: tableKey, rowId: row.id, op: row.deletedAt === null ? 'upsert' : 'delete', row };
