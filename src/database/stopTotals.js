@@ -1,56 +1,50 @@
 import { buildStopCostSql } from './costSql';
 import { buildStopCondition } from './filters';
-import { combineByKey } from './sums';
-import { sumBy } from '../domain/arithmetic';
-import { sortByCurrency, sumByCurrency } from '../domain/money';
+import { combineByKey, combineCosts, combineRates, querySums, sumColumn } from './sums';
 
 // `?1` is the total's currency, the first parameter of the query.
 const STOP_COST = buildStopCostSql('?1');
 
-const TOTAL_COLUMNS = `
-  ${STOP_COST.currency} AS currency,
-  COUNT(*) AS stopCount,
-  TOTAL(kwh) AS kwh,
-  SUM(${STOP_COST.amount}) AS amount,
-  TOTAL(CASE WHEN cost IS NOT NULL THEN kwh END) AS pricedKwh,
-  TOTAL(cost IS NULL) AS missingCostCount`;
+const STOP_SUMS = {
+  stopCount: 'COUNT(*)',
+  kwh: 'TOTAL(kwh)',
+  amount: `SUM(${STOP_COST.amount})`,
+  pricedKwh: 'TOTAL(CASE WHEN cost IS NOT NULL THEN kwh END)',
+  missingCostCount: 'TOTAL(cost IS NULL)',
+};
 
-/** `rows` has one entry per currency. Free stops count in the price; those without a cost do not. */
-function combineTotals(rows, currency) {
-  const sumColumn = column => sumBy(rows, row => row[column]);
-  const pricesPerKwh = rows
-    .filter(row => row.pricedKwh > 0)
-    .map(row => ({ currency: row.currency, amount: row.amount / row.pricedKwh }));
+/**
+ * Returns rows of sums over the stops under `filter`, by currency and by `keys`. A stop counts in
+ * `currency` if it has an amount in it. combineStopSums turns any subset of the rows into totals.
+ */
+export function listStopSums(database, { filter, currency }, { keys, aggregates } = {}) {
+  const { sql, parameters } = buildStopCondition(filter);
+  return querySums(database, {
+    source: 'ChargingStop',
+    condition: { sql, parameters: [currency, ...parameters] },
+    keys: { ...keys, currency: STOP_COST.currency },
+    aggregates: { ...STOP_SUMS, ...aggregates },
+  });
+}
+
+/** Free stops count in the price; those without a cost do not. */
+export function combineStopSums(rows, currency) {
   return {
-    stopCount: sumColumn('stopCount'),
-    kwh: sumColumn('kwh'),
-    costs: sumByCurrency(
-      rows.filter(row => row.amount !== null),
-      currency,
-    ),
-    pricesPerKwh: sortByCurrency(pricesPerKwh, currency),
-    missingCostCount: sumColumn('missingCostCount'),
+    stopCount: sumColumn(rows, 'stopCount'),
+    kwh: sumColumn(rows, 'kwh'),
+    costs: combineCosts(rows, currency),
+    pricesPerKwh: combineRates(rows, currency, ['amount', 'pricedKwh']),
+    missingCostCount: sumColumn(rows, 'missingCostCount'),
   };
 }
 
-/** Returns the totals of the stops under `filter`, in `currency` where a stop has an amount in it. */
-export async function getStopTotals(database, { filter, currency }) {
-  const condition = buildStopCondition(filter);
-  const rows = await database.executeQuery(
-    `SELECT ${TOTAL_COLUMNS} FROM ChargingStop WHERE ${condition.sql} GROUP BY 1`,
-    [currency, ...condition.parameters],
-  );
-  return combineTotals(rows, currency);
+export async function getStopTotals(database, options) {
+  return combineStopSums(await listStopSums(database, options), options.currency);
 }
 
-async function listStopTotalsBy(database, column, { filter, currency }) {
-  const condition = buildStopCondition(filter);
-  const rows = await database.executeQuery(
-    `SELECT ${TOTAL_COLUMNS}, ${column} FROM ChargingStop WHERE ${condition.sql}
-    GROUP BY ${column}, 1`,
-    [currency, ...condition.parameters],
-  );
-  return combineByKey(rows, column, groupRows => combineTotals(groupRows, currency));
+async function listStopTotalsBy(database, columnName, options) {
+  const rows = await listStopSums(database, options, { keys: { [columnName]: columnName } });
+  return combineByKey(rows, columnName, keyRows => combineStopSums(keyRows, options.currency));
 }
 
 export function listStopTotalsByVehicle(database, options) {

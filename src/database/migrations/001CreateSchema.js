@@ -119,11 +119,13 @@ export default [
 
   'CREATE INDEX TripByStart ON Trip (startAt, id) WHERE deletedAt IS NULL',
   'CREATE INDEX TripByVehicle ON Trip (vehicleId, startAt, id) WHERE deletedAt IS NULL',
-  "CREATE INDEX ActiveTrip ON Trip (vehicleId) WHERE status = 'active'",
+  "CREATE INDEX ActiveTrip ON Trip (status) WHERE status = 'active'",
   'CREATE INDEX StopByStart ON ChargingStop (startAt, id) WHERE deletedAt IS NULL',
   'CREATE INDEX StopByVehicle ON ChargingStop (vehicleId, startAt, id) WHERE deletedAt IS NULL',
   'CREATE INDEX StopByNetwork ON ChargingStop (networkId, startAt, id) WHERE deletedAt IS NULL',
   'CREATE INDEX StopByTrip ON ChargingStop (tripId, startAt)',
+  `CREATE INDEX StopWithConversion ON ChargingStop (currency, convertedCurrency, startAt)
+    WHERE convertedCost IS NOT NULL`,
 
   // These hold only the rows that have a position without an address, or the reverse.
   `CREATE INDEX TripWithPartialStart ON Trip (startAt)

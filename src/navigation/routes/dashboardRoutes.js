@@ -1,1 +1,7 @@
-export const dashboardRoutes = {};
+import FuelComparisonScreen from '../../screens/Dashboard/FuelComparisonScreen';
+import VehicleDetailScreen from '../../screens/Vehicles/VehicleDetailScreen';
+
+export const dashboardRoutes = {
+  VehicleDetail: VehicleDetailScreen,
+  FuelComparison: FuelComparisonScreen,
+};

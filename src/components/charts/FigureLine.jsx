@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+
+import RowContent from '../common/RowContent';
+import Touchable from '../common/Touchable';
+
+/** A RowContent inside a ChartCard, with `children` beneath it. It is a button given `onPress`. */
+export default function FigureLine({ children, onPress, ...contentProps }) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container accessible style={styles.line} onPress={onPress}>
+      <RowContent {...contentProps} />
+      {children}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: 48, justifyContent: 'center', gap: 6 },
+});

@@ -1,0 +1,31 @@
+import { MIN_RELIABLE_TRIP_MILES } from '../../domain/statistics';
+import { convertEfficiency } from '../../domain/units';
+import useFormatter from '../../hooks/useFormatter';
+import ChartCard from '../charts/ChartCard';
+import SeriesChart from '../charts/SeriesChart';
+
+export default function EfficiencyCard({ trips: { totals, series }, efficiencyUnit }) {
+  const { formatDistance, formatEfficiency, formatNumber, getEfficiencyFigure } = useFormatter();
+  const buckets = series.buckets.map(({ from, to, efficiency }) => ({
+    from,
+    to,
+    value: efficiency === null ? null : convertEfficiency(efficiency, efficiencyUnit),
+    text: formatEfficiency(efficiency, efficiencyUnit),
+  }));
+  const minDistance = formatDistance(MIN_RELIABLE_TRIP_MILES);
+
+  return (
+    <ChartCard
+      title="Efficiency trend"
+      figure={getEfficiencyFigure(totals.efficiency, efficiencyUnit)}
+    >
+      <SeriesChart
+        title="Efficiency"
+        unit={`${efficiencyUnit} on trips of ${minDistance} or more`}
+        series={{ ...series, buckets }}
+        formatTick={(value, digitCount) => formatNumber(value, digitCount, digitCount)}
+        emptyMessage={`The trend starts with your first trip of ${minDistance} or more.`}
+      />
+    </ChartCard>
+  );
+}

@@ -1,0 +1,70 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { divideOrNull } from '../../domain/arithmetic';
+import { chooseInterval, listBuckets } from '../../domain/buckets';
+import { combineStopSums, getStopTotals, listStopSums } from '../stopTotals';
+import { combineByKey, listByPeriod, sumColumn } from '../sums';
+
+const GROUPING = {
+  keys: { networkId: 'networkId' },
+  aggregates: {
+    durationMs: 'TOTAL(CASE WHEN endAt > startAt THEN endAt - startAt END)',
+    timedStopCount: 'TOTAL(endAt > startAt)',
+    timedKwh: 'TOTAL(CASE WHEN endAt > startAt THEN kwh END)',
+  },
+};
+
+/** Only stops with an end time count in the duration and the power. */
+function combineTimedSums(rows, currency) {
+  const durationMs = sumColumn(rows, 'durationMs');
+  return {
+    ...combineStopSums(rows, currency),
+    durationMs,
+    timedStopCount: sumColumn(rows, 'timedStopCount'),
+    averageKw: divideOrNull(sumColumn(rows, 'timedKwh'), durationMs / millisecondsInHour),
+  };
+}
+
+/** Returns the count, energy and amount of each network's stops that have a cost in `currency`. */
+function combineNetworkCosts(rows, currency) {
+  const currencyRows = rows.filter(row => row.currency === currency);
+  return combineByKey(currencyRows, 'networkId', networkRows => ({
+    stopCount: sumColumn(networkRows, 'stopCount') - sumColumn(networkRows, 'missingCostCount'),
+    kwh: sumColumn(networkRows, 'pricedKwh'),
+    amount: sumColumn(networkRows, 'amount'),
+  })).filter(network => network.kwh > 0);
+}
+
+/** Reads each stop of `period` and `previousPeriod` once, with one query per bucket. */
+export async function getStopStatistics(database, options) {
+  const { vehicleId, period, previousPeriod, evidenceStart, currency } = options;
+  const interval = chooseInterval(period, 'month');
+  const buckets = listBuckets(period, interval);
+  const [rowsByBucket, previousTotals] = await Promise.all([
+    listByPeriod(buckets, { vehicleId }, filter =>
+      listStopSums(database, { filter, currency }, GROUPING),
+    ),
+    previousPeriod &&
+      getStopTotals(database, { filter: { vehicleId, ...previousPeriod }, currency }),
+  ]);
+  const rows = rowsByBucket.flat();
+  const evidenceRows = rowsByBucket
+    .filter((_, index) => buckets[index].from >= evidenceStart)
+    .flat();
+
+  return {
+    totals: combineTimedSums(rows, currency),
+    previousTotals,
+    networks: combineByKey(rows, 'networkId', networkRows =>
+      combineTimedSums(networkRows, currency),
+    ),
+    networkCosts: combineNetworkCosts(evidenceRows, currency),
+    series: {
+      interval,
+      buckets: buckets.map((bucket, index) => ({
+        ...bucket,
+        costs: combineStopSums(rowsByBucket[index], currency).costs,
+      })),
+    },
+  };
+}
