@@ -13,7 +13,6 @@ import ScrollContent from '../layout/ScrollContent';
 /**
  * The screen of a form from useSaveForm, with its submit button above the keyboard.
  * `submitButton` holds AppButton's props, and `errorMessages` the texts for this form's failures.
- * A form that `isStep` of a longer flow shows Back instead of Cancel.
  */
 export default function FormScreen({
   title,
@@ -21,7 +20,6 @@ export default function FormScreen({
   submitButton,
   errorMessages,
   headerActions,
-  isStep = false,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -30,7 +28,7 @@ export default function FormScreen({
   return (
     <FormProvider {...methods}>
       <Screen>
-        <ScreenHeader title={title} isForm={!isStep}>
+        <ScreenHeader title={title} isForm>
           {headerActions}
         </ScreenHeader>
         {/* The keyboard covers the home bar, so the footer's inset slides behind it. */}
