@@ -48,6 +48,10 @@ test('signing in', async ({ page }) => {
 
 test('interrupted sync', async ({ page }) => {
   let pushCount = 0;
+  // Capturing the stalled upload can take longer than the request's timeout.
+  await page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} }),
+  );
   await openApp(page, { data: 'large', tripCount: '1000' });
   await page.route('**/api/sync/push', route => ++pushCount === 1 && route.continue());
   await openSyncScreen(page, 'Sync is off');
@@ -67,17 +71,13 @@ test('interrupted sync', async ({ page }) => {
 
 test('rejected records and another account, with extreme data', async ({ page }) => {
   await openApp(page, { data: 'extreme' });
-  await page.route(
-    '**/api/sync/push',
-    route => {
-      const { items } = route.request().postDataJSON();
-      for (const table of ['vehicles', 'trips', 'chargingStops']) {
-        items.find(item => item.table === table).row.updatedAt = null;
-      }
-      return route.continue({ postData: { items } });
-    },
-    { times: 1 },
-  );
+  await page.route('**/api/sync/push', route => {
+    const { items } = route.request().postDataJSON();
+    for (const table of ['vehicles', 'trips', 'chargingStops']) {
+      items.find(item => item.table === table).row.updatedAt = null;
+    }
+    return route.continue({ postData: { items } });
+  });
   await openSyncScreen(page, 'Sync is off');
   await signIn(page, createEmail(LONG_NAME));
   await expectSyncStatus(page, '3 records didn’t sync');

@@ -43,7 +43,7 @@ const DESCRIBERS = {
     icon: 'cloud-sync-outline',
     tone: 'info',
     title: 'Sync is off',
-    message: 'Sign in to keep your phones in step',
+    message: 'Sign in to use more than one phone',
   }),
   sessionExpired: () => ({
     icon: 'cloud-alert-outline',

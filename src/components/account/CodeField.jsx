@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -15,6 +16,14 @@ export default function CodeField({ onComplete }) {
   const { clearErrors, setValue } = useFormContext();
   const code = useWatch({ name: 'code' });
   const error = useFormState().errors.code?.message;
+  const input = useRef(null);
+
+  // Submitting closes the keyboard, which the next attempt needs.
+  useEffect(() => {
+    if (error) {
+      input.current.focus();
+    }
+  }, [error]);
 
   function changeText(text) {
     const nextCode = extractCode(text);
@@ -47,6 +56,7 @@ export default function CodeField({ onComplete }) {
           ))}
         </View>
         <TextInput
+          ref={input}
           aria-label="Code"
           accessibilityHint={error}
           value={code}

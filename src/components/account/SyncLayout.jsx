@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import RecordCounts from './RecordCounts';
-import { SPACING } from '../../config/theme';
+import { RADIUS, SPACING } from '../../config/theme';
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 import FooterBar from '../layout/FooterBar';
@@ -11,6 +12,7 @@ import ScreenHeader from '../layout/ScreenHeader';
 
 /** The sync screen's frame. `description` is a result of describeSyncStatus. */
 export default function SyncLayout({ description, footer, children }) {
+  const { colors } = useTheme();
   const { icon, tone, title, message } = description;
 
   return (
@@ -20,12 +22,14 @@ export default function SyncLayout({ description, footer, children }) {
           <ScrollView {...scrollProps}>
             <Hero header={<ScreenHeader title="Sync" color="onHeader" />}>
               <View style={styles.status} aria-live="polite">
-                <IconTile
-                  icon={icon}
-                  tone={tone === 'success' ? 'accent' : tone}
-                  size={64}
-                  isRound
-                />
+                <View style={[styles.ring, { backgroundColor: colors.headerOutline }]}>
+                  <IconTile
+                    icon={icon}
+                    tone={tone === 'success' ? 'accent' : tone}
+                    size={56}
+                    isRound
+                  />
+                </View>
                 <AppText
                   variant="headlineLarge"
                   role="heading"
@@ -51,6 +55,7 @@ export default function SyncLayout({ description, footer, children }) {
 
 const styles = StyleSheet.create({
   status: { alignItems: 'center', gap: 2, marginBottom: 4 },
+  ring: { padding: 7, borderRadius: RADIUS.pill },
   title: { marginTop: 8, textAlign: 'center' },
   message: { textAlign: 'center' },
   body: { padding: SPACING.screen, paddingTop: 14, gap: 8 },

@@ -39,7 +39,7 @@ export default function SupportScreen({ navigation }) {
       <TextField
         name="message"
         label="Message"
-        hint="Only what you type is sent. Your trips and charges aren’t."
+        hint="None of your records are sent with it."
         multiline
         rows={7}
       />
