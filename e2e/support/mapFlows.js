@@ -4,7 +4,7 @@ import { pressButton } from './controls';
 export async function choosePlace(page, text) {
   await page.getByRole('searchbox').fill(text);
   await page
-    .getByRole('button', { name: new RegExp(`^${text},`) })
+    .getByRole('button', { name: new RegExp(`^${text} `) })
     .first()
     .click();
 }
@@ -18,5 +18,5 @@ export async function planRouteTo(page, town) {
 
 export async function selectChipOption(page, chipTitle, optionLabel) {
   await page.getByRole('button', { name: `${chipTitle}:` }).click();
-  await page.getByRole('radio', { name: optionLabel }).click();
+  await page.getByRole('radio', { name: optionLabel, exact: true }).click();
 }

@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 
 import { getCameraBounds, MAX_ZOOM, TILE_SIZE } from './mapCamera';
 
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 36;
 
 // Pins that still overlap at this zoom are at one site, such as a driveway.
 const SITE_ZOOM = 16;

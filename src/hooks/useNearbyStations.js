@@ -28,7 +28,8 @@ export default function useNearbyStations(center, { radiusKm, connector, minKw }
     const pins = (shownStations ?? []).map(station =>
       createStationPin(station, findFastestConnector(station, connector && [connector]), formatter),
     );
-    const fixedPins = center ? [createLocationPin('start', center)] : [];
+    // The center lies under the chargers, which it would otherwise keep from being pressed.
+    const fixedPins = center ? [{ ...createLocationPin('start', center), zIndex: 0 }] : [];
     return { pins, fixedPins, focus: [...fixedPins, ...pins] };
   }, [center, connector, formatter, shownStations]);
 

@@ -5,7 +5,7 @@ import useFormatter from './useFormatter';
 import { findFastestConnector } from '../domain/chargerPower';
 import { createLocationPin, createStationPin } from '../utils/mapPins';
 
-const OTHER_CHARGER = { tone: 'info', icon: 'ev-station' };
+const OTHER_CHARGER = { tone: 'success', isSmall: true };
 
 /**
  * Returns MapCanvas's props for a planned route, and the route's `stations` that fit one of
@@ -39,6 +39,7 @@ export default function useRouteMap({ origin, destination, route, connectors, st
     const pins = stations
       .filter(station => !stopPins.some(pin => pin.id === station.id))
       .map(({ id, name, lat, lng }) => ({ id, lat, lng, label: name, appearance: OTHER_CHARGER }));
-    return { stations, map: { focus, lines, pins, fixedPins: [...endPins, ...stopPins] } };
+    const fixedPins = [...endPins, ...stopPins];
+    return { stations, map: { focus, lines, pins, fixedPins, clusterAppearance: OTHER_CHARGER } };
   }, [connectors, endPins, focus, formatter, lines, route, stops]);
 }

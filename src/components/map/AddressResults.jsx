@@ -17,6 +17,19 @@ export default function AddressResults({ searchText, near, onSelect }) {
   );
   const isSettled = debouncedText === searchText && !query.isFetching;
 
+  function renderPlace({ address, lat, lng }, index) {
+    const parts = address.split(', ');
+    return (
+      <ListRow
+        key={index}
+        icon="map-marker-outline"
+        title={parts[0]}
+        subtitle={parts.slice(1).join(', ')}
+        onPress={() => onSelect({ name: parts.slice(0, 2).join(', '), lat, lng })}
+      />
+    );
+  }
+
   if (searchText.length < MIN_SEARCH_LENGTH) {
     return null;
   }
@@ -43,14 +56,7 @@ export default function AddressResults({ searchText, near, onSelect }) {
   }
   return (
     <>
-      {query.data.map(({ address, lat, lng }, index) => (
-        <ListRow
-          key={index}
-          icon="map-marker-outline"
-          title={address}
-          onPress={() => onSelect({ name: address, lat, lng })}
-        />
-      ))}
+      {query.data.map(renderPlace)}
       <DataCredit hasAddresses />
     </>
   );

@@ -10,6 +10,8 @@ import { RADIUS, SPACING } from '../../config/theme';
 import useAdapters from '../../hooks/useAdapters';
 import Screen from '../layout/Screen';
 
+const MIN_SHEET_HEIGHT = 250;
+
 /**
  * A screen that is a map, with `controls` floating over its top and a sheet over its foot.
  * `map` holds MapCanvas's props. The sheet takes `sheetRatio` of the height until it is enlarged,
@@ -32,7 +34,9 @@ export default function MapLayout({ map, controls, sheetRatio, sheetHeader, chil
 
   const top = insets.top + controlsHeight;
   const heights = {
-    collapsed: MapView ? height * sheetRatio : height - top - MAP_UNAVAILABLE_HEIGHT,
+    collapsed: MapView
+      ? Math.max(height * sheetRatio, MIN_SHEET_HEIGHT)
+      : height - top - MAP_UNAVAILABLE_HEIGHT,
     expanded: height - top - SPACING.gap,
   };
   // The map continues behind the sheet's rounded corners.

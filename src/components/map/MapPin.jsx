@@ -6,25 +6,45 @@ import useTone from '../../hooks/useTone';
 import AppIcon from '../common/AppIcon';
 import AppText from '../common/AppText';
 
-const POINTER_SIZE = 6;
+// These are close to the map's own colours, so their outline carries the contrast.
+const OUTLINED_TONES = ['info', 'success'];
 
 /**
  * A disc that holds an `icon` or `text`, or a plain dot. With `hasPointer` it stands above its
  * position. The transparent frame widens the touch target.
  */
-export default function MapPin({ tone, icon, text, hasPointer = false, isSelected = false }) {
+export default function MapPin({
+  tone,
+  icon,
+  text,
+  hasPointer = false,
+  isSmall = false,
+  isSelected = false,
+}) {
   const { colors } = useTheme();
   const { background } = useTone(tone);
   const contentColor = TONES[tone].content;
-  const borderColor = isSelected ? colors.onSurface : colors.background;
+  const isOutlined = OUTLINED_TONES.includes(tone);
+  const outlineColor = isOutlined ? colors[contentColor] : colors.background;
+  const borderColor = isSelected ? colors.onSurface : outlineColor;
 
   return (
     <View style={[styles.frame, hasPointer && styles.pointerFrame]}>
+      {hasPointer && (
+        <View
+          style={[
+            styles.pointer,
+            { backgroundColor: isSelected || isOutlined ? borderColor : background },
+          ]}
+        />
+      )}
       <View
         style={[
           styles.body,
           !icon && !text && styles.dot,
           text && styles.label,
+          isOutlined && styles.outlined,
+          isSmall && styles.small,
           isSelected && styles.selected,
           { backgroundColor: background, borderColor },
         ]}
@@ -36,11 +56,6 @@ export default function MapPin({ tone, icon, text, hasPointer = false, isSelecte
           </AppText>
         )}
       </View>
-      {hasPointer && (
-        <View
-          style={[styles.pointer, { backgroundColor: isSelected ? borderColor : background }]}
-        />
-      )}
     </View>
   );
 }
@@ -52,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pointerFrame: { justifyContent: 'flex-end', paddingBottom: 2 },
+  pointerFrame: { justifyContent: 'flex-end', paddingBottom: 6 },
   body: {
     minWidth: 28,
     minHeight: 28,
@@ -63,12 +78,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   dot: { minWidth: 20, minHeight: 20, borderWidth: 3 },
+  outlined: { borderWidth: 1.5 },
+  small: { minWidth: 11, minHeight: 11 },
   label: { paddingHorizontal: 7 },
   selected: { minWidth: 34, minHeight: 34, borderWidth: 3 },
   pointer: {
-    width: POINTER_SIZE * 1.5,
-    height: POINTER_SIZE * 1.5,
-    marginTop: -POINTER_SIZE,
+    position: 'absolute',
+    bottom: 2,
+    width: 10,
+    height: 10,
     transform: [{ rotate: '45deg' }],
   },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import useVehicles from '../../hooks/useVehicles';
 import { getVehicleOptions } from '../../utils/vehicleText';
 import AppChip from '../common/AppChip';
@@ -9,7 +11,7 @@ export default function PlanChips({ vehicle, assumptions, onVehicleChange, onAdj
   const label = `${assumptions.startPct}% · ${assumptions.reservePct}% reserve`;
 
   return (
-    <ChipRow>
+    <ChipRow style={styles.chips}>
       {activeVehicles.length > 1 && (
         <SelectChip
           title="Vehicle"
@@ -28,3 +30,7 @@ export default function PlanChips({ vehicle, assumptions, onVehicleChange, onAdj
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexWrap: 'nowrap', marginTop: -4 },
+});

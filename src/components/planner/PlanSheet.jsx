@@ -10,6 +10,7 @@ import Notice from '../common/Notice';
 import SecondaryText from '../common/SecondaryText';
 import SectionHeader from '../common/SectionHeader';
 import FooterBar from '../layout/FooterBar';
+import DataCredit from '../map/DataCredit';
 
 /** For the device's own position, Start Trip takes a new fix and looks up its address. */
 function createPrefill(origin, destination) {
@@ -60,6 +61,7 @@ export default function PlanSheet({ stations, onVehicleChange, ...details }) {
           message="Add your vehicle to see the energy this takes and where to charge."
         />
       )}
+      <DataCredit hasRoute />
       <SectionHeader title="Chargers on the way">
         <SecondaryText>{stations.length > 0 ? stations.length : 'None known'}</SecondaryText>
       </SectionHeader>

@@ -48,7 +48,7 @@ export default function PlanTimeline({ origin, destination, plan, assumptions })
       <TimelineItem
         icon="flag-outline"
         title={origin.name}
-        subtitle={plan.stops.length > 0 ? 'Leave' : 'No charging needed on the way'}
+        subtitle={plan.stops.length > 0 ? 'Start' : 'No charging needed on the way'}
         value={`${assumptions.startPct}%`}
       />
       {plan.stops.map(renderStop)}

@@ -18,7 +18,7 @@ export default function RouteStationList({ stations, header }) {
           detail="from start"
         />
       )}
-      footer={<DataCredit stations={stations} hasRoute />}
+      footer={<DataCredit stations={stations} />}
     />
   );
 }

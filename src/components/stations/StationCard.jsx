@@ -22,7 +22,7 @@ export default function StationCard({ station, value, detail }) {
         <IconTile icon="ev-station" tone={getPowerTone(findFastestConnector(station)?.kw)} />
       }
       title={station.name}
-      subtitle={joinDetails(station.operatorName, station.address)}
+      subtitle={joinDetails(station.operatorName, station.address?.split(',')[0])}
       value={value}
       detail={detail}
       onPress={() => navigation.navigate('StopEdit', { prefill: { station } })}

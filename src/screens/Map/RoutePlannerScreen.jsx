@@ -18,7 +18,7 @@ import useStationSelection from '../../hooks/useStationSelection';
 import useVehicles from '../../hooks/useVehicles';
 import { useGetRouteQuery } from '../../store/lookupEndpoints';
 
-const SHEET_RATIOS = { message: 0.38, plan: 0.54 };
+const SHEET_RATIOS = { message: 0.3, position: 0.42, plan: 0.54 };
 const SEARCH_TITLES = { origin: 'Starting point', destination: 'Destination' };
 
 function pickPosition({ lat, lng }) {
@@ -50,6 +50,7 @@ export default function RoutePlannerScreen({ navigation, route: { name, params =
     stops: plan?.stops,
   });
   const { selectedStations, mapProps, closeAction } = useStationSelection(stations);
+  const isOriginNeeded = !origin && Boolean(destination || position.isDenied);
   const isLoaded = Boolean(route && (plan || !vehicle));
 
   function openSearch(paramName) {
@@ -73,6 +74,13 @@ export default function RoutePlannerScreen({ navigation, route: { name, params =
     navigation.navigate('PlanAssumptions', { vehicleId: vehicle.id, assumptions, overrides });
   }
 
+  function getSheetRatio() {
+    if (isOriginNeeded) {
+      return SHEET_RATIOS.position;
+    }
+    return destination && !query.isError ? SHEET_RATIOS.plan : SHEET_RATIOS.message;
+  }
+
   function renderHeader() {
     if (selectedStations) {
       return <SheetHeader title="On your route" closeAction={closeAction} />;
@@ -81,7 +89,7 @@ export default function RoutePlannerScreen({ navigation, route: { name, params =
   }
 
   function renderSheet() {
-    if (!origin && (destination || position.isDenied)) {
+    if (isOriginNeeded) {
       const searchAction = createSearchAction('Choose a starting point', 'origin');
       return <PositionStatus position={position} searchAction={searchAction} />;
     }
@@ -127,9 +135,7 @@ export default function RoutePlannerScreen({ navigation, route: { name, params =
           onSwap={() => navigation.setParams({ origin: destination, destination: origin })}
         />
       }
-      sheetRatio={
-        destination && origin && !query.isError ? SHEET_RATIOS.plan : SHEET_RATIOS.message
-      }
+      sheetRatio={getSheetRatio()}
       sheetHeader={renderHeader()}
     >
       {renderSheet()}
