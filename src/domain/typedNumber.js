@@ -16,6 +16,14 @@ function findDecimalIndex(digits, decimalSeparator) {
   return isRepeated ? -1 : lastIndex;
 }
 
+/** Returns the decimal separator that `digits` prove, by having it or by grouping, or null. */
+export function findDecimalSeparator(digits) {
+  if (isAmbiguousNumber(digits) || !/[.,]/.test(digits)) {
+    return null;
+  }
+  return digits[findDecimalIndex(digits)] ?? (digits.includes(',') ? '.' : ',');
+}
+
 /**
  * Reads a number with a decimal comma or point and optional grouping. `decimalSeparator` decides
  * only ambiguous input. Returns null for blank `text` and NaN for anything that is not a number.
