@@ -22,7 +22,7 @@ import {
  * - `text`: as `escapeFormula` returns it. `unescapeFormula` undoes that.
  *
  * @typedef {{ header: string, type: string, getValue: Function, field?: string,
- *   distanceUnit?: string, fractionDigits?: number }} Column
+ *   distanceUnit?: string, fractionDigits?: number, shownDigits?: number }} Column
  */
 
 // Leading apostrophes are part of the pattern, so that text that already has one survives.
@@ -46,8 +46,13 @@ export function defineFieldColumn(header, type, field) {
   return { header, type, field, getValue: record => record[field] };
 }
 
+/** A workbook shows the column with `shownDigits` decimals, and keeps the whole value. */
+function limitShownDigits(column, shownDigits) {
+  return { ...column, shownDigits };
+}
+
 /** Returns `convert(value, unit)`, or null for a null `value`. */
-export function convertOptional(convert, value, unit) {
+function convertOptional(convert, value, unit) {
   return value === null ? null : convert(value, unit);
 }
 
@@ -55,12 +60,21 @@ export function defineOdometerColumn(name, field, unit) {
   return {
     ...defineFieldColumn(`${name} (${unit})`, 'number', field),
     distanceUnit: unit,
+    shownDigits: 1,
     getValue: record => convertOptional(convertFromMiles, record[field], unit),
   };
 }
 
 export function defineDistanceColumn(name, field, unit) {
-  return defineColumn(`${name} (${unit})`, 'number', row => convertFromMiles(row[field], unit));
+  const getValue = row => convertFromMiles(row[field], unit);
+  return limitShownDigits(defineColumn(`${name} (${unit})`, 'number', getValue), 1);
+}
+
+export function defineEnergyColumn(name, field) {
+  return limitShownDigits(
+    defineColumn(`${name} (kWh)`, 'number', row => row[field]),
+    2,
+  );
 }
 
 export function defineEfficiencyColumn(unit) {
@@ -69,9 +83,9 @@ export function defineEfficiencyColumn(unit) {
   return defineColumn(`Efficiency (${efficiencyUnit})`, 'number', getValue, 2);
 }
 
-export function defineCostPerDistanceColumn(unit) {
-  const getValue = row => convertOptional(convertRateFromMiles, row.costPerDistance, unit);
-  return defineColumn(`Cost per ${unit}`, 'number', getValue, 4);
+export function defineRateColumn(header, getAmountPerMile, unit) {
+  const getValue = row => convertOptional(convertRateFromMiles, getAmountPerMile(row), unit);
+  return defineColumn(header, 'number', getValue, 4);
 }
 
 function describeTripCost({ totalCost, missingCostCount }) {
@@ -95,10 +109,10 @@ export function listTripColumns(unit) {
     defineFieldColumn('Vehicle', 'text', 'vehicleName'),
     defineFieldColumn('Title', 'text', 'title'),
     defineDistanceColumn('Distance', 'distance', unit),
-    defineColumn('Trip energy (kWh)', 'number', trip => trip.energyKwh),
+    defineEnergyColumn('Trip energy', 'energyKwh'),
     defineEfficiencyColumn(unit),
     defineColumn('Trip cost', 'money', trip => trip.ownCurrencyCost),
-    defineCostPerDistanceColumn(unit),
+    defineRateColumn(`Cost per ${unit}`, trip => trip.costPerDistance, unit),
     defineFieldColumn('Currency', 'text', 'currency'),
     defineColumn('Cost note', 'text', describeTripCost),
     defineColumn('Charging stops', 'number', trip => trip.stopCount),
@@ -133,7 +147,7 @@ export function listStopColumns(unit) {
     defineColumn('Duration (min)', 'number', getDurationMinutes, 1),
     defineColumn('Average power (kW)', 'number', stop => calculateStopMetrics(stop).averageKw, 1),
     defineColumn('Price per kWh', 'number', stop => calculateStopMetrics(stop).pricePerKwh, 4),
-    defineFieldColumn('Energy (kWh)', 'number', 'kwh'),
+    { ...defineEnergyColumn('Energy', 'kwh'), field: 'kwh' },
     defineFieldColumn('Cost', 'money', 'cost'),
     defineFieldColumn('Currency', 'text', 'currency'),
     defineFieldColumn('Converted cost', 'money', 'convertedCost'),

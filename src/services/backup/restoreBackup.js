@@ -1,0 +1,30 @@
+import { readBackup } from './readBackup';
+import {
+  mergeStagedRecords,
+  replaceLocalRecords,
+  replaceSyncedRecords,
+} from '../../database/backup';
+import { runWithStagingTables, stageRecords } from '../../database/staging';
+import { TABLES } from '../../database/tables';
+
+// The rest of the progress is the final batch, which cannot report any.
+const STAGING_FRACTION = 0.85;
+
+/**
+ * Restores the picked `file` in one atomic batch. `mode` is 'merge' or 'replace'. Returns the
+ * backup's `settings`, and `hasChanges`, which is false for a merge that found nothing newer.
+ */
+export function restoreBackup(database, { file, mode, isSignedIn, onProgress }) {
+  return runWithStagingTables(database, async () => {
+    const { settings } = await readBackup(file, {
+      onRecords: (tableKey, records) =>
+        records.length > 0 && stageRecords(database, TABLES[tableKey], records),
+      onProgress: fraction => onProgress(fraction * STAGING_FRACTION),
+    });
+    if (mode === 'merge') {
+      return { settings, hasChanges: (await mergeStagedRecords(database)) > 0 };
+    }
+    await (isSignedIn ? replaceSyncedRecords(database) : replaceLocalRecords(database));
+    return { settings, hasChanges: true };
+  });
+}
