@@ -44,7 +44,7 @@ export const fuelSchema = object({
     .required('Enter the price at the pump.')
     .moreThan(0, 'Enter a price above 0.'),
   consumption: defineNumber()
-    .required('Enter the consumption of a comparable car.')
+    .required('Enter the gasoline car’s consumption.')
     .min(1, 'Enter at least 1.')
     .max(MAX_CONSUMPTION, 'That’s too high. Check the digits.'),
 });

@@ -46,27 +46,28 @@ function findFullDeparture({ lowDepartures, currency }) {
   return { kind: 'fullDeparture', saving, currency, tripCount, kwh, ...prices };
 }
 
-/** The cheapest network is a paid one: a free charger is rarely a choice on the road. */
+/** A slow charger is no alternative to a fast one, so networks compete only within their speed. */
+function isFastNetwork({ averageKw }) {
+  return averageKw === null || averageKw >= MIN_FAST_CHARGE_KW;
+}
+
+/** Free networks stay out of the comparison: they are rarely a choice on the road. */
 function findNetworkPriceGap({ networkCosts, currency }) {
   const networks = networkCosts
     .filter(({ networkId }) => !NON_PUBLIC_NETWORK_IDS.includes(networkId))
     .filter(({ stopCount, amount }) => stopCount >= MIN_SAMPLE_COUNT && amount > 0)
     .map(network => ({ ...network, price: network.amount / network.kwh }));
-  const cheapest = findMaxBy(networks, network => -network.price);
-  const getSaving = network => network.kwh * (network.price - cheapest.price);
-  const costliest = findMaxBy(
-    networks.filter(network => network.price >= cheapest.price * (1 + MIN_PRICE_GAP)),
-    getSaving,
-  );
-  return (
-    costliest && {
-      kind: 'networkPriceGap',
-      saving: getSaving(costliest),
-      currency,
-      cheapest,
-      costliest,
-    }
-  );
+  const gaps = networks
+    .map(costliest => {
+      const alternatives = networks.filter(
+        network => isFastNetwork(network) === isFastNetwork(costliest),
+      );
+      const cheapest = findMaxBy(alternatives, network => -network.price);
+      return { costliest, cheapest, saving: costliest.kwh * (costliest.price - cheapest.price) };
+    })
+    .filter(({ costliest, cheapest }) => costliest.price >= cheapest.price * (1 + MIN_PRICE_GAP));
+  const largestGap = findMaxBy(gaps, gap => gap.saving);
+  return largestGap && { kind: 'networkPriceGap', currency, ...largestGap };
 }
 
 function findAwayShare({ networkCosts, currency }) {

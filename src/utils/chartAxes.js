@@ -22,7 +22,8 @@ export function estimateLabelWidth(text) {
 function findBounds(values, shouldIncludeZero) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
   if (shouldIncludeZero || (min === 0 && max === 0)) {
-    return [Math.min(min, 0), max > 0 ? max : Number(min === 0)];
+    // The library needs a section above zero, even when no value reaches into it.
+    return [Math.min(min, 0), max > 0 ? max : -min / MAX_SECTION_COUNT || 1];
   }
   const padding = Math.max(Math.abs(max) * MIN_RELATIVE_SPAN - (max - min), 0) / 2;
   return [min - padding, max + padding];
@@ -61,7 +62,7 @@ function listLabelCandidates(buckets, interval, formatter) {
   );
 }
 
-/** Returns evenly spaced `{ text, centerX }` labels that fit side by side under `plotWidth`. */
+/** Returns the `{ text, centerX }` labels that fit in `plotWidth`, counted back from the latest. */
 export function listTimeLabels({ buckets, interval }, plotWidth, formatter) {
   const slotWidth = plotWidth / buckets.length;
   const labels = listLabelCandidates(buckets, interval, formatter).map(({ index, text }) => ({
@@ -71,10 +72,9 @@ export function listTimeLabels({ buckets, interval }, plotWidth, formatter) {
   const labelWidth = Math.max(...labels.map(({ text }) => estimateLabelWidth(text)));
   const candidateSpacing = labels.length > 1 ? labels[1].centerX - labels[0].centerX : plotWidth;
   const stride = Math.ceil((labelWidth + LABEL_GAP) / candidateSpacing);
-  return labels.filter(
-    ({ centerX }, index) =>
-      index % stride === 0 && centerX + labelWidth / 2 <= plotWidth + LABEL_GAP,
-  );
+  return labels
+    .filter(({ centerX }) => centerX + labelWidth / 2 <= plotWidth + LABEL_GAP)
+    .filter((_, index, fittingLabels) => (fittingLabels.length - 1 - index) % stride === 0);
 }
 
 export function describeBucket(bucket, interval, formatter) {

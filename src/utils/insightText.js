@@ -10,7 +10,7 @@ function describeFullDeparture(
     title: `Leaving full would have saved ${formatRoundMoney(saving, currency)}`,
     message:
       `${formatCount(tripCount, 'trip')} began under ${FULL_DEPARTURE_PCT}%, then bought ` +
-      `${formatEnergy(kwh)} at ${formatRate(paidPrice, currency)} that would have fit at home ` +
+      `${formatEnergy(kwh)} at ${formatRate(paidPrice, currency)} rather than at home ` +
       `for ${formatRate(homePrice, currency)}.`,
   };
 }
@@ -20,7 +20,7 @@ function describeNetworkPriceGap({ saving, currency, cheapest, costliest }, cont
   const cheapestName = getNetwork(cheapest.networkId).name;
   return {
     icon: 'tag-outline',
-    title: `${cheapestName} would have cost ${formatRoundMoney(saving, currency)} less`,
+    title: `Switching networks would have saved ${formatRoundMoney(saving, currency)}`,
     message:
       `You bought ${formatEnergy(costliest.kwh)} from ${getNetwork(costliest.networkId).name} at ` +
       `${formatRate(costliest.price, currency)}. At ${cheapestName} you average ` +
@@ -32,10 +32,10 @@ function describeAwayShare({ saving, currency, energyShare, spendShare, homePric
   const { formatPercent, formatRate, formatRoundMoney } = context;
   return {
     icon: 'home-lightning-bolt-outline',
-    title: `Charging away from home cost ${formatRoundMoney(saving, currency)} extra`,
+    title: `Charging away cost ${formatRoundMoney(saving, currency)} extra`,
     message:
-      `It was ${formatPercent(energyShare)} of your energy but ${formatPercent(spendShare)} of ` +
-      `your spend. At home you average ${formatRate(homePrice, currency)} per kWh.`,
+      `Away from home was ${formatPercent(energyShare)} of your energy but ` +
+      `${formatPercent(spendShare)} of your spend. Home averages ${formatRate(homePrice, currency)}/kWh.`,
   };
 }
 

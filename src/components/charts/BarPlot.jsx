@@ -8,14 +8,16 @@ export default function BarPlot({ values, slotWidth, color, axisProps }) {
   const barWidth = Math.min(slotWidth * BAR_SHARE_OF_SLOT, MAX_BAR_WIDTH);
   const spacing = slotWidth - barWidth;
   const radius = Math.min(barWidth / 3, 6);
+  // The library pads two nested views with `initialSpacing`, so an empty bar makes the margin.
+  const leadingSpacer = { value: 0, barWidth: spacing / 2, spacing: 0 };
 
   return (
     <BarChart
       {...axisProps}
-      data={values.map(value => ({ value: value ?? 0 }))}
+      data={[leadingSpacer, ...values.map(value => ({ value: value ?? 0 }))]}
       barWidth={barWidth}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       frontColor={color}
       barBorderTopLeftRadius={radius}
       barBorderTopRightRadius={radius}

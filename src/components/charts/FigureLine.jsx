@@ -15,5 +15,5 @@ export default function FigureLine({ children, onPress, ...contentProps }) {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 48, justifyContent: 'center', gap: 6 },
+  line: { minHeight: 48, paddingVertical: 2, justifyContent: 'center', gap: 6 },
 });

@@ -27,6 +27,8 @@ export default function LinePlot({ values, slotWidth, color, selectedIndex, axis
       {...axisProps}
       data={data}
       initialSpacing={(indexes[0] + 0.5) * slotWidth}
+      // The library ends the area as if the points were evenly spaced.
+      spacing={((indexes.at(-1) - indexes[0]) * slotWidth) / Math.max(data.length - 1, 1)}
       areaChart={data.length > 1}
       color={color}
       thickness={2.5}

@@ -1,28 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import SeriesPlot, { SERIES_PLOT_HEIGHT } from './SeriesPlot';
 import { findMaxBy } from '../../domain/statistics';
 import useFormatter from '../../hooks/useFormatter';
 import { describeBucket, describeSeries } from '../../utils/chartAxes';
+import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
 import SecondaryText from '../common/SecondaryText';
 
 /**
  * A line or bar chart over time. `series` is `{ interval, buckets }`, and a bucket is
  * `{ from, to, value, text }`: `value` is in the shown `unit`, or null for a gap, and `text` is what
- * a touch reveals. `formatTick(value, digitCount)` labels the value axis.
+ * a touch reveals. `formatTick(value, digitCount)` labels the value axis, and `basis` says which
+ * records count.
  */
-export default function SeriesChart({
-  title,
-  unit,
-  series,
-  colorIndex = 0,
-  emptyMessage,
-  ...plotProps
-}) {
-  const { colors } = useTheme();
+export default function SeriesChart({ title, unit, basis, series, emptyMessage, ...plotProps }) {
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
   const [selectedStart, setSelectedStart] = useState(null);
@@ -46,7 +39,7 @@ export default function SeriesChart({
           {`${describeBucket(selectedPoint, series.interval, formatter)}: ${selectedPoint.text}`}
         </AppText>
       ) : (
-        <SecondaryText>{`${unit}, by ${series.interval}`}</SecondaryText>
+        <SecondaryText>{joinDetails(`${unit} by ${series.interval}`, basis)}</SecondaryText>
       )}
       <View
         accessible
@@ -60,7 +53,6 @@ export default function SeriesChart({
             {...plotProps}
             width={width}
             series={series}
-            color={colors.chartSeries[colorIndex]}
             selectedIndex={selectedPoint?.index ?? null}
             onTouchSlot={selectNearestPoint}
           />
@@ -71,6 +63,6 @@ export default function SeriesChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { marginTop: -8, gap: 8 },
+  chart: { marginTop: -8, gap: 6 },
   plot: { height: SERIES_PLOT_HEIGHT },
 });

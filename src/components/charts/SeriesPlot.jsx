@@ -14,7 +14,6 @@ import {
 import SecondaryText from '../common/SecondaryText';
 
 const PLOT_HEIGHT = 120;
-// The library leaves this much above the top tick.
 const PLOT_TOP = 10;
 const TIME_LABEL_WIDTH = 80;
 const TICK_GAP = 8;
@@ -29,7 +28,6 @@ export default function SeriesPlot({
   width,
   series,
   hasBars,
-  color,
   formatTick,
   selectedIndex,
   onTouchSlot,
@@ -66,11 +64,13 @@ export default function SeriesPlot({
     yAxisLabelWidth: tickWidth,
     yAxisLabelContainerStyle: styles.tick,
     yAxisTextStyle: [styles.axisText, { color: colors.onSurfaceVariant }],
-    yAxisExtraHeight: 0,
+    yAxisExtraHeight: PLOT_TOP,
     yAxisThickness: 0,
     xAxisColor: colors.outlineVariant,
     rulesColor: colors.outlineVariant,
     rulesType: 'solid',
+    rulesLength: plotWidth,
+    xAxisLength: plotWidth,
     endSpacing: 0,
     allowFontScaling: false,
     disableScroll: true,
@@ -91,7 +91,7 @@ export default function SeriesPlot({
       <Plot
         values={values.map(value => (value === null ? null : (value - baseline) / step))}
         slotWidth={slotWidth}
-        color={color}
+        color={hasBars ? colors.charge : colors.chartSeries[0]}
         selectedIndex={selectedIndex}
         axisProps={axisProps}
       />
@@ -116,7 +116,7 @@ export default function SeriesPlot({
 
 const styles = StyleSheet.create({
   axisText: { fontFamily: FONT_FAMILIES.medium, fontSize: AXIS_FONT_SIZE },
-  tick: { alignItems: 'flex-start' },
+  tick: { justifyContent: 'flex-start' },
   timeLabel: {
     position: 'absolute',
     bottom: 0,

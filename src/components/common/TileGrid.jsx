@@ -7,5 +7,5 @@ export default function TileGrid({ children }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.gap / 2 },
 });

@@ -34,7 +34,9 @@ export default function ChangeLabel({ change, baselineName, betterDirection }) {
       accessible
       style={styles.row}
     >
-      <AppIcon name={change > 0 ? 'triangle' : 'triangle-down'} size={10} color={color} />
+      <View style={styles.arrow}>
+        <AppIcon name={change > 0 ? 'triangle' : 'triangle-down'} size={10} color={color} />
+      </View>
       <AppText variant="labelSmall" color={color} style={styles.text}>
         {text}
       </AppText>
@@ -43,6 +45,7 @@ export default function ChangeLabel({ change, baselineName, betterDirection }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', gap: 4 },
+  arrow: { paddingTop: 3 },
   text: { flexShrink: 1 },
 });

@@ -11,7 +11,6 @@ export default function CostPerDistanceCard({ trips: { totals, series } }) {
       series={series}
       unitSuffix={` per ${unitName}`}
       scale={convertRateFromMiles(1, unit)}
-      colorIndex={4}
       getAmounts={bucket => bucket.costsPerDistance}
       formatAmount={formatCostPerDistance}
       emptyMessage={`Add an electricity price to a trip to see your cost per ${unitName}.`}

@@ -5,14 +5,15 @@ import ChartCard from '../charts/ChartCard';
 import SeriesChart from '../charts/SeriesChart';
 
 export default function EfficiencyCard({ trips: { totals, series }, efficiencyUnit }) {
-  const { formatDistance, formatEfficiency, formatNumber, getEfficiencyFigure } = useFormatter();
+  const { formatRoundDistance, formatEfficiency, formatNumber, getEfficiencyFigure } =
+    useFormatter();
   const buckets = series.buckets.map(({ from, to, efficiency }) => ({
     from,
     to,
     value: efficiency === null ? null : convertEfficiency(efficiency, efficiencyUnit),
     text: formatEfficiency(efficiency, efficiencyUnit),
   }));
-  const minDistance = formatDistance(MIN_RELIABLE_TRIP_MILES);
+  const minDistance = formatRoundDistance(MIN_RELIABLE_TRIP_MILES);
 
   return (
     <ChartCard
@@ -21,7 +22,8 @@ export default function EfficiencyCard({ trips: { totals, series }, efficiencyUn
     >
       <SeriesChart
         title="Efficiency"
-        unit={`${efficiencyUnit} on trips of ${minDistance} or more`}
+        unit={efficiencyUnit}
+        basis={`trips from ${minDistance}`}
         series={{ ...series, buckets }}
         formatTick={(value, digitCount) => formatNumber(value, digitCount, digitCount)}
         emptyMessage={`The trend starts with your first trip of ${minDistance} or more.`}

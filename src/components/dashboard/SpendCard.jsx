@@ -9,7 +9,6 @@ export default function SpendCard({ stops: { totals, series } }) {
       totals={totals.costs}
       series={series}
       hasBars
-      colorIndex={1}
       getAmounts={bucket => bucket.costs}
       formatAmount={formatMoney}
       emptyMessage="Add a cost to a charge to see what you spend each month."

@@ -44,7 +44,7 @@ export default function StatisticsCard({ dashboard, efficiencyUnit }) {
     stops.totals.stopCount > 0 && {
       icon: 'timer-outline',
       title: 'Time charging',
-      subtitle: `${formatter.formatNumber(stops.totals.timedStopCount)} of ${formatter.formatCount(stops.totals.stopCount, 'charge')} timed`,
+      subtitle: formatter.formatCount(stops.totals.timedStopCount, 'timed charge'),
       value: formatter.formatDuration(stops.totals.durationMs || null),
     },
   ];

@@ -50,9 +50,8 @@ export default function BatteryTrendCard({ trend }) {
       <>
         <SeriesChart
           title="Estimated capacity"
-          unit="kWh for a full charge"
+          unit="kWh per full charge"
           series={{ ...series, buckets }}
-          colorIndex={1}
           formatTick={(value, digitCount) => formatNumber(value, digitCount, digitCount)}
         />
         <FigureRow

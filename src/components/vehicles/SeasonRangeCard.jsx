@@ -50,7 +50,7 @@ export default function SeasonRangeCard({ vehicle: { batteryKwh, efficiencyUnit 
     <ChartCard title="Range by season">
       {seasons.map(renderSeason)}
       <SecondaryText>
-        {`A full ${formatter.formatNumber(batteryKwh, 1)} kWh battery at your efficiency on trips of ${formatter.formatDistance(MIN_RELIABLE_TRIP_MILES)} or more.`}
+        {`A full ${formatter.formatNumber(batteryKwh, 1)} kWh battery at your efficiency on trips of ${formatter.formatRoundDistance(MIN_RELIABLE_TRIP_MILES)} or more.`}
       </SecondaryText>
     </ChartCard>
   );

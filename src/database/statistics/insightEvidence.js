@@ -23,7 +23,7 @@ export async function sumLowDepartures(database, { filter, currency }) {
         AND Trip.currency = ? AND ${TRIP_STOP_COST.currency} = Trip.currency
         AND ChargingStop.deletedAt IS NULL AND networkId <> '${HOME_NETWORK.id}'
         AND kwh > 0 AND ${TRIP_STOP_COST.amount} > kwh * homeEnergyPrice
-      GROUP BY Trip.rowid
+      GROUP BY Trip.startAt, Trip.id
     )`,
     [...parameters, currency],
   );

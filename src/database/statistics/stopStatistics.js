@@ -14,14 +14,18 @@ const GROUPING = {
   },
 };
 
+function calculateAverageKw(rows) {
+  const hours = sumColumn(rows, 'durationMs') / millisecondsInHour;
+  return divideOrNull(sumColumn(rows, 'timedKwh'), hours);
+}
+
 /** Only stops with an end time count in the duration and the power. */
 function combineTimedSums(rows, currency) {
-  const durationMs = sumColumn(rows, 'durationMs');
   return {
     ...combineStopSums(rows, currency),
-    durationMs,
+    durationMs: sumColumn(rows, 'durationMs'),
     timedStopCount: sumColumn(rows, 'timedStopCount'),
-    averageKw: divideOrNull(sumColumn(rows, 'timedKwh'), durationMs / millisecondsInHour),
+    averageKw: calculateAverageKw(rows),
   };
 }
 
@@ -32,6 +36,7 @@ function combineNetworkCosts(rows, currency) {
     stopCount: sumColumn(networkRows, 'stopCount') - sumColumn(networkRows, 'missingCostCount'),
     kwh: sumColumn(networkRows, 'pricedKwh'),
     amount: sumColumn(networkRows, 'amount'),
+    averageKw: calculateAverageKw(networkRows),
   })).filter(network => network.kwh > 0);
 }
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../../components/common/AppButton';
 import EmptyState from '../../components/common/EmptyState';
@@ -12,6 +13,7 @@ import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabHeader from '../../components/layout/TabHeader';
 import VehicleFilterChip from '../../components/lists/VehicleFilterChip';
+import { SPACING } from '../../config/theme';
 import { DAYS_IN_YEAR, getComparedPeriods } from '../../domain/statistics';
 import useIsForeground from '../../hooks/useIsForeground';
 import useSettings from '../../hooks/useSettings';
@@ -61,11 +63,13 @@ export default function DashboardScreen({ navigation }) {
         />
       );
     }
+    // The previous figures stay in place, dimmed, until those of a new selection arrive.
+    const isStale = query.isFetching && query.currentData === undefined;
     return (
-      <>
+      <View aria-busy={isStale} style={[styles.cards, isStale && styles.stale]}>
         <DashboardCards dashboard={dashboard} />
         <AppButton {...exportAction} />
-      </>
+      </View>
     );
   }
 
@@ -89,3 +93,8 @@ export default function DashboardScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.gap },
+  stale: { opacity: 0.5 },
+});
