@@ -6,7 +6,6 @@ import FieldFrame, { FIELD_HEIGHT, FIELD_PADDING } from './FieldFrame';
 import useAdapters from '../../hooks/useAdapters';
 import useFormatter from '../../hooks/useFormatter';
 import AppText from '../common/AppText';
-import IconAction from '../common/IconAction';
 import Touchable from '../common/Touchable';
 
 /**
@@ -18,7 +17,6 @@ export default function DateTimeInput({
   mode = 'datetime',
   value,
   suggestedValue,
-  isClearable = false,
   error,
   hint,
   onChange,
@@ -46,14 +44,6 @@ export default function DateTimeInput({
           {text}
         </AppText>
       </Touchable>
-      {isClearable && value !== null && (
-        <IconAction
-          icon="close"
-          label={`Clear ${label}`}
-          color="onSurfaceVariant"
-          onPress={() => onChange(null)}
-        />
-      )}
       {pickerDate && (
         <DateTimePicker
           mode={mode}
@@ -72,6 +62,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: FIELD_HEIGHT,
     paddingLeft: FIELD_PADDING,
+    paddingRight: 6,
     paddingVertical: 6,
     justifyContent: 'center',
   },
