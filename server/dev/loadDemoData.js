@@ -5,10 +5,18 @@ import { createImportReport } from '../src/importers/importReport.js';
 import { importMap } from '../src/importers/map/importMap.js';
 import { isRoutingSupported } from '../src/importers/map/routingTiles.js';
 import { importReferenceData } from '../src/importers/referenceData/importReferenceData.js';
+import { loadTowns } from '../src/importers/referenceData/towns.js';
 import { replaceStations } from '../src/importers/stations/replaceStations.js';
 import { hasTowns } from '../src/repositories/placeRepository.js';
 import { findActiveBuildName } from '../src/repositories/routingBuildRepository.js';
 import { getDemoFilePath, readDemoRecords } from './demoFiles.js';
+
+const MIN_CITY_POPULATION = 100_000;
+
+// Indexing every town in the world would take most of the first start.
+function isDemoTown({ country, adminCode, population }) {
+  return (country === 'US' && adminCode === 'OR') || population >= MIN_CITY_POPULATION;
+}
 
 async function hasRows(pool, sql) {
   return (await pool.query(`${sql} LIMIT 1`)).rowCount > 0;
@@ -27,7 +35,7 @@ async function loadMissingData(pool, routingTilesDirectory, print) {
   const report = createImportReport(() => {});
   if (!(await hasTowns(pool))) {
     print('Loading towns and VIN patterns. Later starts skip this.');
-    await importReferenceData(pool, report);
+    await importReferenceData(pool, report, loadTowns().filter(isDemoTown));
   }
   if (!(await hasRows(pool, 'SELECT FROM stations'))) {
     print('Loading the demo stations.');

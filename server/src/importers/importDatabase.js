@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { runInTransaction } from '../config/database.js';
 
 const BATCH_SIZE = 5000;
@@ -22,27 +23,29 @@ export async function runImport(pool, tables, callback) {
   return result;
 }
 
-/** Inserts objects whose keys are the columns of `table`, in batches. Returns their count. */
-export async function insertRows(client, table, rows, report) {
+async function* serializeBatches(rows) {
   let batch = [];
-  let rowCount = 0;
-
-  async function flushBatch() {
-    await client.query(
-      `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`,
-      [JSON.stringify(batch)],
-    );
-    rowCount += batch.length;
-    batch = [];
-    report.recordProgress(table, rowCount);
-  }
-
   for await (const row of rows) {
     batch.push(row);
     if (batch.length === BATCH_SIZE) {
-      await flushBatch();
+      yield JSON.stringify(batch);
+      batch = [];
     }
   }
-  await flushBatch();
+  yield JSON.stringify(batch);
+}
+
+/** Inserts objects whose keys are the columns of `table`, in batches. Returns their count. */
+export async function insertRows(client, table, rows, report) {
+  let rowCount = 0;
+  // The stream prepares the next batch while PostgreSQL inserts the current one.
+  for await (const batchJson of Readable.from(serializeBatches(rows))) {
+    const result = await client.query(
+      `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`,
+      [batchJson],
+    );
+    rowCount += result.rowCount;
+    report.recordProgress(table, rowCount);
+  }
   return rowCount;
 }

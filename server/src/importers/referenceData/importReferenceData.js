@@ -3,7 +3,7 @@ import { createGunzip } from 'node:zlib';
 import { parse } from 'csv-parse';
 import { insertRows, runImport } from '../importDatabase.js';
 import { readFile } from '../readFile.js';
-import { readTowns } from './towns.js';
+import { loadTowns, toTownRows } from './towns.js';
 
 const VIN_PATTERNS_PATH = fileURLToPath(
   new URL('../../../data/vinPatterns.csv.gz', import.meta.url),
@@ -16,11 +16,11 @@ async function* readVinPatterns() {
   }
 }
 
-export function importReferenceData(pool, report) {
+export function importReferenceData(pool, report, towns = loadTowns()) {
   return runImport(pool, ['places', 'vin_patterns'], async client => {
     report.print('Replacing towns');
     await client.query("DELETE FROM places WHERE kind IN ('town', 'district')");
-    const townCount = await insertRows(client, 'places', readTowns(report), report);
+    const townCount = await insertRows(client, 'places', toTownRows(towns, report), report);
 
     report.print('Replacing VIN patterns');
     await client.query('DELETE FROM vin_patterns');
