@@ -65,14 +65,20 @@ export async function migrateDatabase(databaseUrl) {
   });
 }
 
-/** Creates a migrated database with a random name, on the server that DATABASE_URL names. */
-export async function createTemporaryDatabase() {
+/**
+ * Creates a migrated database with a random name, on the server that DATABASE_URL names.
+ * `dumpSql` is restored before the migrations run.
+ */
+export async function createTemporaryDatabase({ dumpSql } = {}) {
   const databaseUrl = replaceDatabaseName(
     process.env.DATABASE_URL ?? DEFAULT_MAINTENANCE_URL,
     `wattmile_test_${randomUUID().replaceAll('-', '')}`,
   );
   await createDatabase(databaseUrl);
   try {
+    if (dumpSql) {
+      await executeQuery(databaseUrl, dumpSql);
+    }
     await migrateDatabase(databaseUrl);
   } catch (error) {
     await dropDatabase(databaseUrl);

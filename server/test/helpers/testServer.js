@@ -11,10 +11,11 @@ import { startHttpServer } from '../../src/utils/httpServer.js';
 
 /**
  * Serves the app on a database and an SMTP inbox of its own. A response that violates openapi.yaml
- * becomes a 500. `appOptions` overrides the arguments of `createApp`.
+ * becomes a 500. The database starts from `dumpSql`, if given. `appOptions` overrides the arguments
+ * of `createApp`.
  */
-export async function startTestServer(appOptions = {}) {
-  const { databaseUrl, drop } = await createTemporaryDatabase();
+export async function startTestServer({ dumpSql, ...appOptions } = {}) {
+  const { databaseUrl, drop } = await createTemporaryDatabase({ dumpSql });
   const inbox = await startInbox();
   const logLines = [];
   const logger = createLogger('info', { write: line => logLines.push(line) });
@@ -42,9 +43,9 @@ export async function startTestServer(appOptions = {}) {
 }
 
 /** Runs one test server for the enclosing suite. The result is populated once its tests start. */
-export function useTestServer(appOptions) {
+export function useTestServer(options) {
   const server = {};
-  before(async () => Object.assign(server, await startTestServer(appOptions)));
+  before(async () => Object.assign(server, await startTestServer(options)));
   after(() => server.close());
   return server;
 }
