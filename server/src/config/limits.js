@@ -22,3 +22,9 @@ export const PULL_PAGE_SIZE = 500;
 
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPTS = 5;
+
+// openapi.yaml states each of these to clients.
+export const MAX_NEARBY_STATIONS = 200;
+export const MAX_ROUTE_STATIONS = 1000;
+export const MAX_SEARCH_RESULTS = 8;
+export const ROUTE_CORRIDOR_KM = 5;

@@ -32,21 +32,27 @@ const PROMINENCE = `
   0.3 * log(1 + coalesce(population, 0))
   - CASE WHEN $2::point IS NULL THEN 0 ELSE 0.45 * log(1 + get_distance_km(location, $2)) END`;
 // A name that $1, the query text, holds in full counts most.
-const TEXT_SCORE = '2 * strict_word_similarity(name_text, $1) + similarity(name_text, $1)';
-// TEXT_SCORE is expensive, so a vague query scores only its most prominent matches.
+const PREFIX_SCORE = '2 * strict_word_similarity(name_text, $1) + similarity(name_text, $1)';
+// PREFIX_SCORE would rank the town of Street above Essex Street for "esex street".
+const SIMILARITY_SCORE = '10 * similarity(name_text, $1)';
+// A text score is expensive, so a vague query scores only its first matches.
 const MAX_SCORED_MATCHES = 1000;
 
-async function selectBestPlaces(database, { text, near, limit }, condition, conditionValues) {
+async function selectBestPlaces(
+  database,
+  { text, near, limit },
+  { condition, values = [], matchOrder = 'prominence DESC', textScore = PREFIX_SCORE },
+) {
   const { rows } = await database.query(
     `WITH matches AS (
        SELECT label, location, name_text, ${PROMINENCE} AS prominence
        FROM places
        WHERE ${condition}
-       ORDER BY prominence DESC
+       ORDER BY ${matchOrder}
        LIMIT ${MAX_SCORED_MATCHES}
      ),
      scored AS (
-       SELECT DISTINCT ON (label) label, location, prominence + ${TEXT_SCORE} AS score
+       SELECT DISTINCT ON (label) label, location, prominence + ${textScore} AS score
        FROM matches
        ORDER BY label, score DESC
      )
@@ -54,7 +60,7 @@ async function selectBestPlaces(database, { text, near, limit }, condition, cond
      FROM scored
      ORDER BY score DESC, label
      LIMIT $3`,
-    [text, near && toPointLiteral(near), limit, ...conditionValues],
+    [text, near && toPointLiteral(near), limit, ...values],
   );
   return rows;
 }
@@ -72,28 +78,29 @@ function buildPrefixCondition(words) {
 }
 
 /** Finds addresses that have one of `houseNumbers`, and a word that starts with each of `words`. */
-export function searchAddresses(database, search, words, houseNumbers) {
+export function searchAddresses(database, search, { words, houseNumbers }) {
   const { condition, values } = buildPrefixCondition(words);
-  return selectBestPlaces(
-    database,
-    search,
-    `kind = 'address' AND house_numbers && $${words.length + 4} AND ${condition}`,
-    [...values, houseNumbers],
-  );
+  return selectBestPlaces(database, search, {
+    condition: `kind = 'address' AND house_numbers && $${words.length + 4} AND ${condition}`,
+    values: [...values, houseNumbers],
+    // The spatial index can supply this order, so a vague query stops at its nearest matches.
+    matchOrder: 'location <-> $2',
+  });
 }
 
 /** Finds streets and towns that have a word that starts with each of `words`. */
 export function searchNames(database, search, words) {
   const { condition, values } = buildPrefixCondition(words);
-  return selectBestPlaces(database, search, `kind <> 'address' AND ${condition}`, values);
+  return selectBestPlaces(database, search, {
+    condition: `kind <> 'address' AND ${condition}`,
+    values,
+  });
 }
 
 /** Finds streets and towns whose name resembles the query, which tolerates a misspelling. */
 export function searchSimilarNames(database, search) {
-  return selectBestPlaces(
-    database,
-    search,
-    "kind <> 'address' AND search_text IS NOT NULL AND name_text % $1",
-    [],
-  );
+  return selectBestPlaces(database, search, {
+    condition: "kind <> 'address' AND search_text IS NOT NULL AND name_text % $1",
+    textScore: SIMILARITY_SCORE,
+  });
 }

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_RESULTS } from '../config/lookupLimits.js';
+import { MAX_SEARCH_RESULTS } from '../config/limits.js';
 import {
   findNearestMapPlaces,
   findNearestTownLabel,
@@ -7,14 +7,13 @@ import {
   searchSimilarNames,
 } from '../repositories/placeRepository.js';
 import { ApiError } from '../utils/ApiError.js';
-import { isHouseNumber, splitWords } from '../utils/searchText.js';
 import { cleanLabel } from '../utils/text.js';
+import { parseSearchQuery } from './searchQuery.js';
 
 const ADDRESS_RADIUS_KM = 0.1;
 const STREET_RADIUS_KM = 0.25;
 // A single letter gives the trigram index nothing to narrow the search by.
 const MIN_QUERY_LENGTH = 2;
-const MIN_STREET_WORD_LENGTH = 3;
 
 /** The nearest address, else the nearest street, else "Near" a town. */
 export async function findAddress(pool, position) {
@@ -32,31 +31,23 @@ export async function findAddress(pool, position) {
   return cleanLabel(`Near ${townLabel}`);
 }
 
-/** Without a word that can name a street, a number belongs to the name, as in "US 101". */
-function separateHouseNumbers(allWords) {
-  const words = allWords.filter(word => !isHouseNumber(word));
-  return words.some(word => word.length >= MIN_STREET_WORD_LENGTH)
-    ? { words, houseNumbers: allWords.filter(isHouseNumber) }
-    : { words: allWords, houseNumbers: [] };
-}
-
 /**
  * An exact house number if there is one, else streets and towns by prefix, else by similarity.
  * Numbers are not required to match otherwise, so a postcode in `query` is harmless.
  */
 export async function searchPlaces(pool, query, near) {
-  const allWords = splitWords(query);
-  if (allWords.join('').length < MIN_QUERY_LENGTH) {
+  const { text, words, addresses } = parseSearchQuery(query);
+  if (words.join('').length < MIN_QUERY_LENGTH) {
     return [];
   }
-  const { words, houseNumbers } = separateHouseNumbers(allWords);
-  const search = { text: allWords.join(' '), near, limit: MAX_SEARCH_RESULTS };
+  const search = { text, near, limit: MAX_SEARCH_RESULTS };
 
-  const addresses =
-    houseNumbers.length > 0 ? await searchAddresses(pool, search, words, houseNumbers) : [];
-  if (addresses.length > 0) {
-    return addresses;
+  for (const address of addresses) {
+    const places = await searchAddresses(pool, search, address);
+    if (places.length > 0) {
+      return places;
+    }
   }
-  const names = await searchNames(pool, search, words);
-  return names.length > 0 ? names : searchSimilarNames(pool, search);
+  const places = await searchNames(pool, search, words);
+  return places.length > 0 ? places : searchSimilarNames(pool, search);
 }

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import pLimit from 'p-limit';
-import { MAX_ROUTE_STATIONS, ROUTE_CORRIDOR_KM } from '../config/lookupLimits.js';
+import { MAX_ROUTE_STATIONS, ROUTE_CORRIDOR_KM } from '../config/limits.js';
 import { findStationsAlongPath } from '../repositories/stationRepository.js';
 import { createUnavailableError } from '../routing/routingEngine.js';
 import { resamplePath } from '../utils/geo.js';

@@ -1,4 +1,4 @@
-import { MAX_NEARBY_STATIONS } from '../config/lookupLimits.js';
+import { MAX_NEARBY_STATIONS } from '../config/limits.js';
 import { findNearestMapPlaces } from '../repositories/placeRepository.js';
 import { findStationsInRadius, hasStationInRadius } from '../repositories/stationRepository.js';
 import { ApiError } from '../utils/ApiError.js';

@@ -25,18 +25,31 @@ const ABBREVIATIONS = [
   ['southwest', 'sw'],
 ];
 
-/** Splits text into lowercase words of letters and digits, without diacritics. */
-export function splitWords(text) {
-  const folded = text
+function foldText(text) {
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’]/gu, '')
     .replace(/[ßøłđæœı]/g, letter => TRANSLITERATIONS[letter]);
-  return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Splits text into lowercase words of letters and digits, without diacritics. */
+export function splitWords(text) {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 export function isHouseNumber(word) {
   return /^\d+[a-z]?$/.test(word);
+}
+
+/** "12-14" holds the numbers 12 and 14. "12A" and "12 1/2" hold one each. */
+export function findHouseNumbers(text) {
+  return foldText(text.replace(/ ?½/g, ' 1/2')).match(/\b\d+( 1\/2|[a-z])?\b/g) ?? [];
+}
+
+/** Turns "12 A" into "12A". */
+export function joinHouseNumberLetters(text) {
+  return text.replace(/\b(\d+) ([a-z])\b/gi, '$1$2');
 }
 
 /** The leading space lets `LIKE '% word%'` match the start of any word, including the first. */

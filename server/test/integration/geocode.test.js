@@ -48,6 +48,14 @@ describe('geocoding', () => {
       });
     }
 
+    it('rejects an infinite latitude', async () => {
+      await assertError(
+        server.api.get('/geocode/reverse?lat=Infinity&lng=0'),
+        400,
+        'invalid_request',
+      );
+    });
+
     it('answers address_not_found in the ocean', async () => {
       await assertError(
         server.api.get('/geocode/reverse?lat=30&lng=-40'),
@@ -81,6 +89,29 @@ describe('geocoding', () => {
       ],
       ['matches a house number with a letter', '14b main', '14 B Main Street, Southgate'],
       [
+        'matches a house number with a separate letter',
+        '14 B Main St',
+        '14 B Main Street, Southgate',
+      ],
+      [
+        'reads a letter after a number as a direction',
+        '30 E Dock Rd',
+        '30 East Dock Road, Northgate',
+      ],
+      [
+        'matches a house number with a fraction',
+        '226 1/2 Main St',
+        '226 1/2 Main Street, Northgate',
+      ],
+      ['reads the character ½ as a fraction', '226½ Main St', '226 1/2 Main Street, Northgate'],
+      ['ignores an apartment number', '12 Main St Apt 120', '12 Main Street, Southgate'],
+      [
+        'ignores a postcode with a country code',
+        'Hauptstr. 7, FL-9490 Bergdorf',
+        'Hauptstraße 7, Bergdorf',
+      ],
+      ['ignores a British postcode', 'London, England SW1A 1AA', 'London, England, United Kingdom'],
+      [
         'falls back to the street for an unknown number',
         '99 Hauptstrasse',
         'Hauptstraße, Bergdorf',
@@ -96,6 +127,23 @@ describe('geocoding', () => {
         assert.deepEqual(await searchAddresses(query), [address]);
       });
     }
+
+    it('does not take a digit of a fraction for the house number', async () => {
+      assert.doesNotMatch((await searchAddresses('2 Main Street')).join(), /226/);
+    });
+
+    it('ranks a misspelled street above a town that is named like one of its words', async () => {
+      assert.match((await searchAddresses('Mainn Street'))[0], /^Main Street/);
+    });
+
+    it('makes one SQL condition of a repeated word', async context => {
+      const { mock: queryMock } = context.mock.method(server.pool, 'query');
+
+      await searchAddresses('london '.repeat(20));
+
+      const [, parameters] = queryMock.calls.at(-1).arguments;
+      assert.deepEqual(parameters, ['london', null, 8, '% london%']);
+    });
 
     it('ranks towns of one name by population', async () => {
       assert.equal((await searchAddresses('london'))[0], 'London, England, United Kingdom');

@@ -33,6 +33,24 @@ describe('importing the AFDC file', () => {
     assert.equal((await listStations())[0].name, 'Café, North Lot');
   });
 
+  it('reads a file with mixed line endings', async () => {
+    const csv = createAfdcCsv({ ID: '7' }, { ID: '8' }).replace('\n', '\r\n');
+
+    assert.equal((await importFiles({ 'afdc.csv': csv })).totalCount, 2);
+  });
+
+  it('ignores the empty rows that a spreadsheet appends', async () => {
+    const csv = `${createAfdcCsv({})}${','.repeat(14)}\n`;
+
+    assert.deepEqual((await importFiles({ 'afdc.csv': csv })).skippedCounts, {});
+  });
+
+  it('asks for commas when a spreadsheet has saved semicolons', async () => {
+    const csv = 'ID;Station Name\n7;Depot\n';
+
+    await assert.rejects(importFiles({ 'afdc.csv': csv }), /line 1 .* commas/);
+  });
+
   it('spells out the code of a network that is not built in', async () => {
     const { operatorId, operatorName } = await importStation({ 'EV Network': 'FORD_CHARGE' });
 

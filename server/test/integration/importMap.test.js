@@ -38,7 +38,7 @@ describe('importMap', () => {
 
     assert.deepEqual(
       [addressCount, report.skippedCounts],
-      [4, { 'house number without a street': 1 }],
+      [6, { 'house number without a street': 1 }],
     );
   });
 

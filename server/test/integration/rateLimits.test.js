@@ -77,6 +77,22 @@ describe('rate limits', () => {
     assert.equal(limitedCount, 1);
   });
 
+  it('allows 300 lookups a minute for one client, across endpoints', async () => {
+    const paths = ['/geocode/search?q=a', '/vin/1AABA1EA00A100123'];
+
+    assert.equal(await countLimitedRequests(301, index => server.api.get(paths[index % 2])), 1);
+  });
+
+  it('allows 30 routes a minute for one client', async () => {
+    const position = { lat: 45, lng: -123 };
+
+    const limitedCount = await countLimitedRequests(31, () =>
+      postFrom('192.0.2.1', '/route', { origin: position, destination: position }),
+    );
+
+    assert.equal(limitedCount, 1);
+  });
+
   it('limits sync for each account separately', async () => {
     const devices = [await signIn(server), await signIn(server)];
 

@@ -142,6 +142,12 @@ describe('POST /route', () => {
     await Promise.all(responses);
   });
 
+  it('rejects a latitude that overflows a double', async () => {
+    const body = '{"origin": {"lat": 1e999, "lng": 0}, "destination": {"lat": 0, "lng": 0}}';
+
+    await assertError(server.api.post('/route').type('json').send(body), 400, 'invalid_request');
+  });
+
   it('rejects a destination without lng', async () => {
     await assertError(requestRoute(server, SOUTH, { lat: 45 }), 400, 'invalid_request');
   });

@@ -165,7 +165,14 @@ describe('GET /stations', () => {
     await assertError(server.api.get('/stations').query(CENTER), 422, 'outside_region');
   });
 
-  for (const query of ['lat=10', 'lat=91&lng=0', 'lat=x&lng=0', 'lat=0&lng=0&radiusKm=501']) {
+  for (const query of [
+    'lat=10',
+    'lat=91&lng=0',
+    'lat=x&lng=0',
+    'lat=Infinity&lng=0',
+    'lat=0&lng=0&radiusKm=501',
+    'lat=0&lng=0&radiusKm=1e999',
+  ]) {
     it(`rejects ${query}`, async () => {
       await assertError(server.api.get(`/stations?${query}`), 400, 'invalid_request');
     });

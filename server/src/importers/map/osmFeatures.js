@@ -1,7 +1,7 @@
 import { toPointLiteral } from '../../utils/geo.js';
 import {
-  isHouseNumber,
-  splitWords,
+  findHouseNumbers,
+  joinHouseNumberLetters,
   toNormalizedText,
   toSearchText,
 } from '../../utils/searchText.js';
@@ -62,8 +62,7 @@ function toAddress(element, report) {
   return {
     ...toFeature('address', street, element),
     house_number: houseNumber,
-    // "12 A" is searched as 12a, and "12-14" as 12 or 14.
-    house_numbers: splitWords(houseNumber.replace(/ (?=[a-z]$)/i, '')).filter(isHouseNumber),
+    house_numbers: findHouseNumbers(joinHouseNumberLetters(houseNumber)),
     city,
     city_text: city && toSearchText(city),
   };

@@ -22,12 +22,23 @@ const REQUIRED_COLUMNS = [
 ];
 
 function checkColumns(columns) {
+  if (columns.length === 1) {
+    throw new Error('line 1 is not a header with commas between the column names');
+  }
   const missingColumns = REQUIRED_COLUMNS.filter(column => !columns.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(`missing columns ${missingColumns.join(', ')}`);
   }
   return columns;
 }
+
+const CSV_OPTIONS = {
+  columns: checkColumns,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  skip_empty_lines: true,
+  skip_records_with_empty_values: true,
+  trim: true,
+};
 
 function getSkipReason(record) {
   if (!/^\d{1,18}$/.test(record.ID)) {
@@ -100,7 +111,7 @@ function toStation(record) {
 }
 
 export async function* readAfdcStations(filePath, report) {
-  const parser = parse({ columns: checkColumns, skip_empty_lines: true, trim: true });
+  const parser = parse(CSV_OPTIONS);
   for await (const record of readFile(filePath, 'AFDC CSV', [decodeUtf8, parser])) {
     const skipReason = getSkipReason(record);
     if (skipReason) {
