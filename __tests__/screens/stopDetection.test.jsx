@@ -5,10 +5,10 @@ import AppError from '../../src/domain/AppError';
 import { createGeolocation, createOfflineApi } from '../../test/adapters';
 import { buildStop } from '../../test/factories';
 import { chooseOption, fillFields, pressControl } from '../../test/renderApp';
-import { buildStation } from '../../test/stations';
+import { buildStation } from '../../test/stationFactories';
 import { openNewStop, saveStop } from '../../test/stopForm';
 
-const POSITION = { lat: 44.0503, lng: -123.09 };
+const POSITION = { lat: 45.5239, lng: -122.6718 };
 
 function openStopWithStations(listStations) {
   return openNewStop({
@@ -43,15 +43,15 @@ test('a late station does not replace a chosen network', async () => {
   const { database } = await openStopWithStations(
     () => new Promise(resolve => (resolveStations = resolve)),
   );
-  await chooseOption('Network', 'EVgo');
-  await act(async () => resolveStations([buildStation()]));
+  await chooseOption('Network', 'Blink');
+  await act(async () => resolveStations([buildStation({ distanceKm: 0.03 })]));
   await fillFields({ Energy: '20' });
 
-  expect(await saveStop(database)).toMatchObject({ networkName: 'EVgo', stationName: null });
+  expect(await saveStop(database)).toMatchObject({ networkName: 'Blink', stationName: null });
 });
 
 test('an added operator keeps its id', async () => {
-  const station = buildStation({ operatorId: 900, operatorName: 'Volt Co-op' });
+  const station = buildStation({ operatorId: 900, operatorName: 'Volt Co-op', distanceKm: 0.03 });
   const { database } = await openStopWithStations(async () => [station]);
   await pressControl('Add network');
 
