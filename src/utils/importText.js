@@ -66,7 +66,7 @@ export function describeImportError(error, formatter) {
 }
 
 function quoteCell(text = '') {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH).trimEnd()}…` : text}”`;
 }
 
 export function describeRowProblem(kind, { code, fieldName, text }) {

@@ -1,1 +1,3 @@
-export const importRoutes = {};
+import ImportScreen from '../../screens/Import/ImportScreen';
+
+export const importRoutes = { Import: ImportScreen };
