@@ -25,7 +25,7 @@ function defineFormat(value, icon, label, description) {
 }
 
 const FORMATS = [
-  defineFormat('workbook', 'file-excel-outline', 'Excel', 'Summary, trips, charges and networks'),
+  defineFormat('workbook', 'file-excel-outline', 'Excel', 'Everything, with totals'),
   defineFormat('tripsCsv', 'road-variant', 'CSV of trips', 'One row per trip'),
   defineFormat('stopsCsv', 'ev-station', 'CSV of charges', 'One row per charging stop'),
   defineFormat('json', 'code-json', 'JSON', 'For other apps and scripts'),

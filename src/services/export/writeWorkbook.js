@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
 import XLSX from 'xlsx/dist/xlsx.mini.min.js';
 
 import { buildRowXml, getColumnWidth, getNumberFormat } from './worksheetCells';
+import { addHeaderStyles, styleHeaderRow } from './worksheetHeader';
 
 // xlsx writes a workbook in one synchronous call that holds every cell in memory. It therefore
 // writes only a template, in which each sheet has its header and one row of number formats. The
@@ -10,11 +11,7 @@ import { buildRowXml, getColumnWidth, getNumberFormat } from './worksheetCells';
 const FORMAT_ROW_PATTERN = /<row r="2">(.*?)<\/row>/;
 const CELL_STYLE_PATTERN = /<c r="([A-Z]+)2"(?: s="(\d+)")?/g;
 const DIMENSION_PATTERN = /<dimension [^>]*>/;
-const SHEET_VIEW_PATTERN = /<sheetViews>.*<\/sheetViews>/;
-const FROZEN_HEADER_VIEW =
-  '<sheetViews><sheetView workbookViewId="0">' +
-  '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>' +
-  '</sheetView></sheetViews>';
+const STYLES_PATH = 'xl/styles.xml';
 
 async function createTemplateSheet({ columns, rowCount, isSummary, readPage }) {
   const { records } = await readPage(null);
@@ -66,7 +63,6 @@ function createArchive(file) {
 async function writeSheet(entry, { templateXml, table, readPages, flush }) {
   const [head, formatRow, tail] = templateXml
     .replace(DIMENSION_PATTERN, '')
-    .replace(SHEET_VIEW_PATTERN, FROZEN_HEADER_VIEW)
     .split(FORMAT_ROW_PATTERN);
   const columns = [...formatRow.matchAll(CELL_STYLE_PATTERN)].map(
     ([, letter, styleIndex = 0], index) => ({ ...table.columns[index], letter, styleIndex }),
@@ -91,11 +87,15 @@ export async function writeWorkbook(file, { tables, readPages }) {
     sheetTables.map((table, index) => [`xl/worksheets/sheet${index + 1}.xml`, table]),
   );
   const { addFile, end, flush } = createArchive(file);
+  const templateFiles = await createTemplateFiles(sheetTables);
+  const { stylesXml, headerStyleIndex } = addHeaderStyles(strFromU8(templateFiles[STYLES_PATH]));
+  templateFiles[STYLES_PATH] = strToU8(stylesXml);
 
-  for (const [path, bytes] of Object.entries(await createTemplateFiles(sheetTables))) {
+  for (const [path, bytes] of Object.entries(templateFiles)) {
     const table = tablesByPath.get(path);
     if (table) {
-      await writeSheet(addFile(path), { templateXml: strFromU8(bytes), table, readPages, flush });
+      const templateXml = styleHeaderRow(strFromU8(bytes), table.columns, headerStyleIndex);
+      await writeSheet(addFile(path), { templateXml, table, readPages, flush });
     } else {
       addFile(path).push(bytes, true);
     }
