@@ -53,6 +53,20 @@ test('dashboard without records', async ({ page }) => {
   await captureScreen(page, 'dashboard-empty');
 });
 
+test('dashboard with only a credited charge', async ({ page }) => {
+  await openDashboard(page, { data: 'empty' });
+  await pressButton(page, 'Add vehicle');
+  await fillFields(page, { 'Battery size': '75' });
+  await pressButton(page, 'Save vehicle');
+  await openTab(page, 'Charging');
+  await pressButton(page, 'Log charge');
+  await fillFields(page, { Energy: '20', Cost: '-1.38' });
+  await pressButton(page, 'Save stop');
+  await openTab(page, 'Dashboard');
+  await page.getByRole('img', { name: /^Spent on charging/ }).click();
+  await captureScreen(page, 'dashboard-charges-only', FULL_HEIGHT);
+});
+
 for (const data of ['single', 'extreme']) {
   test(`dashboard and vehicle with the ${data} data`, async ({ page }) => {
     await openDashboard(page, { data });
@@ -67,6 +81,7 @@ test('dashboard of a fleet over five years', async ({ page }) => {
   await openDashboard(page, { data: 'large', tripCount: 60000 });
   await chooseRange(page, 'All');
   await expect(page.getByText(/^Insights from your records since/)).toBeVisible();
+  await pressButton(page, 'Best first');
   await captureScreen(page, 'dashboard-large', FULL_HEIGHT);
 });
 

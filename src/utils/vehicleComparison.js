@@ -11,6 +11,7 @@ export function listComparisonMetrics({ currency, efficiencyUnit }, formatter) {
   return [
     {
       label: 'Efficiency',
+      orderLabels: { descending: 'Best first', ascending: 'Worst first' },
       getValue: totals => totals.efficiency,
       format: formatEfficiency,
       describe: formatDistance,
@@ -36,14 +37,16 @@ export function listComparisonMetrics({ currency, efficiencyUnit }, formatter) {
   ];
 }
 
-/** Sorts by `metric`, highest first and unknown last. `fraction` is of the highest value. */
-export function rankVehicles(vehicles, metric) {
-  const getSortValue = totals => metric.getValue(totals) ?? -Number.MAX_SAFE_INTEGER;
-  const sortedVehicles = [...vehicles].sort(
-    (first, second) => getSortValue(second) - getSortValue(first),
-  );
-  return sortedVehicles.map(vehicleTotals => ({
-    vehicleTotals,
-    fraction: divideOrNull(metric.getValue(vehicleTotals), metric.getValue(sortedVehicles[0])),
-  }));
+/** Sorts by `metric`, with unknown values last. `fraction` is of the highest value. */
+export function rankVehicles(vehicles, metric, isAscending) {
+  const highestValue = Math.max(...vehicles.map(metric.getValue));
+  const getSortValue = ({ value }) =>
+    value === null ? Number.MAX_SAFE_INTEGER : value * (isAscending ? 1 : -1);
+  return vehicles
+    .map(vehicleTotals => ({ vehicleTotals, value: metric.getValue(vehicleTotals) }))
+    .sort((first, second) => getSortValue(first) - getSortValue(second))
+    .map(({ vehicleTotals, value }) => ({
+      vehicleTotals,
+      fraction: divideOrNull(value, highestValue),
+    }));
 }

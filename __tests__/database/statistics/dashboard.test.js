@@ -206,6 +206,17 @@ describe('other insights', () => {
     );
   }
 
+  test('uses the records’ currency when none is in that of the settings', async () => {
+    const chargingStops = [1, 2, 3].flatMap(() => [
+      buildStop(),
+      buildStop({ networkId: HOME_NETWORK.id, cost: 2.5 }),
+    ]);
+
+    const { insights } = await loadDashboard({ chargingStops }, { currency: 'EUR' });
+
+    expect(insights).toMatchObject([{ kind: 'awayShare', saving: 22.5, currency: 'USD' }]);
+  });
+
   test('slow charges stay out of the comparison of fast charges', async () => {
     const { insights } = await loadDashboard({
       chargingStops: [

@@ -9,7 +9,11 @@ export default function ChartCard({ title, figure, badge, control, children }) {
   return (
     <Card role="group" aria-label={title}>
       <View style={styles.header}>
-        <AppText variant="titleMedium" role="heading" style={styles.title}>
+        <AppText
+          variant="titleMedium"
+          role="heading"
+          style={control ? styles.titleBeforeControl : styles.title}
+        >
           {title}
         </AppText>
         {figure && <Figure variant="titleLarge" {...figure} />}
@@ -30,6 +34,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   title: { flexShrink: 1 },
+  titleBeforeControl: { flex: 1 },
   // A touch target is taller than the title, and reaches into the card's padding.
-  control: { marginVertical: -6 },
+  control: { marginVertical: -6, maxWidth: '55%' },
 });

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import useIsNarrow from '../../hooks/useIsNarrow';
 import RowContent from '../common/RowContent';
 import Touchable from '../common/Touchable';
 
 /** A RowContent inside a ChartCard, with `children` beneath it. It is a button given `onPress`. */
-export default function FigureLine({ children, onPress, ...contentProps }) {
+export default function FigureLine({ leading, children, onPress, ...contentProps }) {
+  const isNarrow = useIsNarrow();
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible style={styles.line} onPress={onPress}>
-      <RowContent {...contentProps} />
+      <RowContent leading={!isNarrow && leading} {...contentProps} />
       {children}
     </Container>
   );

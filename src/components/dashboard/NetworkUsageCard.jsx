@@ -51,7 +51,9 @@ export default function NetworkUsageCard({ stops: { totals, networks }, vehicleI
   }
 
   function renderNetwork({ networkId, name, stopCount, kwh, pricesPerKwh, averageKw }) {
-    const price = formatter.formatAmounts(pricesPerKwh, formatter.formatRate, ' · ');
+    const prices = pricesPerKwh.map(
+      ({ amount, currency }) => `${formatter.formatRate(amount, currency)}/kWh`,
+    );
     return (
       <FigureLine
         key={networkId}
@@ -62,7 +64,7 @@ export default function NetworkUsageCard({ stops: { totals, networks }, vehicleI
           averageKw !== null && formatter.formatPower(averageKw),
         )}
         value={formatter.formatEnergy(kwh)}
-        detail={pricesPerKwh.length > 0 && `${price}/kWh`}
+        detail={prices.join('\n')}
         onPress={() => navigation.navigate('NetworkStops', { networkId, vehicleId, period })}
       />
     );

@@ -44,7 +44,10 @@ export default function StatisticsCard({ dashboard, efficiencyUnit }) {
     stops.totals.stopCount > 0 && {
       icon: 'timer-outline',
       title: 'Time charging',
-      subtitle: formatter.formatCount(stops.totals.timedStopCount, 'timed charge'),
+      subtitle:
+        stops.totals.timedStopCount > 0
+          ? formatter.formatCount(stops.totals.timedStopCount, 'timed charge')
+          : 'Add a duration to your charges',
       value: formatter.formatDuration(stops.totals.durationMs || null),
     },
   ];

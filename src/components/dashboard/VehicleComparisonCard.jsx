@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import ExpandableList from './ExpandableList';
 import useFormatter from '../../hooks/useFormatter';
@@ -10,17 +11,21 @@ import ChartCard from '../charts/ChartCard';
 import FigureLine from '../charts/FigureLine';
 import MeterBar from '../charts/MeterBar';
 import SelectChip from '../common/SelectChip';
+import TextButton from '../common/TextButton';
 
 const COLLAPSED_COUNT = 5;
+const DEFAULT_ORDER_LABELS = { descending: 'Highest first', ascending: 'Lowest first' };
 
 export default function VehicleComparisonCard({ trips: { totals, vehicles }, efficiencyUnit }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { getVehicle } = useVehicles();
   const [metricIndex, setMetricIndex] = useState(0);
+  const [isAscending, setIsAscending] = useState(false);
   const currency = totals.costs[0].currency;
   const metrics = listComparisonMetrics({ currency, efficiencyUnit }, formatter);
   const metric = metrics[metricIndex];
+  const orderLabels = metric.orderLabels ?? DEFAULT_ORDER_LABELS;
 
   function renderVehicle({ vehicleTotals, fraction }) {
     const { vehicleId, tripCount } = vehicleTotals;
@@ -53,8 +58,16 @@ export default function VehicleComparisonCard({ trips: { totals, vehicles }, eff
         />
       }
     >
+      {vehicles.length > COLLAPSED_COUNT && (
+        <TextButton
+          label={isAscending ? orderLabels.ascending : orderLabels.descending}
+          icon="swap-vertical"
+          style={styles.order}
+          onPress={() => setIsAscending(!isAscending)}
+        />
+      )}
       <ExpandableList
-        items={rankVehicles(vehicles, metric)}
+        items={rankVehicles(vehicles, metric, isAscending)}
         collapsedCount={COLLAPSED_COUNT}
         pluralName="vehicles"
         renderItem={renderVehicle}
@@ -62,3 +75,7 @@ export default function VehicleComparisonCard({ trips: { totals, vehicles }, eff
     </ChartCard>
   );
 }
+
+const styles = StyleSheet.create({
+  order: { alignSelf: 'flex-start', marginVertical: -10 },
+});

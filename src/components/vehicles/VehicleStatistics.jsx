@@ -13,7 +13,7 @@ import SummaryTiles from '../dashboard/SummaryTiles';
 
 export default function VehicleStatistics({ vehicle, statistics }) {
   const navigation = useNavigation();
-  const { unit, formatCount, formatEnergy, formatMonthYear } = useFormatter();
+  const { unit, formatCount, formatDistance, formatEnergy, formatMonthYear } = useFormatter();
   const { recordPeriod, tripTotals, stopTotals, seasons, batteryTrend } = statistics;
   const vehicleId = vehicle.id;
 
@@ -38,6 +38,7 @@ export default function VehicleStatistics({ vehicle, statistics }) {
         <LinkRow
           icon="road-variant"
           title={formatCount(tripTotals.tripCount, 'trip')}
+          subtitle={formatDistance(tripTotals.distance)}
           onPress={() => navigation.navigate('AllTrips', { vehicleId })}
         />
       )}
@@ -45,7 +46,7 @@ export default function VehicleStatistics({ vehicle, statistics }) {
         <LinkRow
           icon="lightning-bolt"
           title={formatCount(stopTotals.stopCount, 'charge')}
-          value={formatEnergy(stopTotals.kwh)}
+          subtitle={formatEnergy(stopTotals.kwh)}
           onPress={() => navigation.navigate('NetworkStops', { vehicleId })}
         />
       )}

@@ -16,26 +16,26 @@ export async function getDashboard(database, { vehicleId, period, previousPeriod
   const shownPeriod = period ?? recordPeriod;
   const evidenceStart = getEvidenceStart(shownPeriod);
   const options = { vehicleId, period: shownPeriod, previousPeriod, evidenceStart, currency };
-  const filter = { vehicleId, from: evidenceStart, to: shownPeriod.to };
-  const [
-    { efficiencyComparison, ...trips },
-    { networkCosts, ...stops },
-    lowDepartures,
-    fastCharges,
-  ] = await Promise.all([
+  const [{ efficiencyComparison, ...trips }, { networkCosts, ...stops }] = await Promise.all([
     getTripStatistics(database, options),
     getStopStatistics(database, options),
-    sumLowDepartures(database, { filter, currency }),
+  ]);
+
+  const insightCurrency = (stops.totals.costs[0] ?? trips.totals.costs[0])?.currency ?? currency;
+  const filter = { vehicleId, from: evidenceStart, to: shownPeriod.to };
+  const [lowDepartures, fastCharges] = await Promise.all([
+    sumLowDepartures(database, { filter, currency: insightCurrency }),
     listFastChargeSums(database, filter),
   ]);
-  const evidence = { currency, efficiencyComparison, networkCosts, lowDepartures, fastCharges };
+  const evidence = { efficiencyComparison, networkCosts, lowDepartures, fastCharges };
+
   return {
     vehicleId,
     period,
     previousPeriod,
     trips,
     stops,
-    insights: findInsights(evidence),
+    insights: findInsights({ ...evidence, currency: insightCurrency }),
     insightsSince: evidenceStart > shownPeriod.from ? evidenceStart : null,
   };
 }

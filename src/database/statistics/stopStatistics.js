@@ -53,17 +53,18 @@ export async function getStopStatistics(database, options) {
       getStopTotals(database, { filter: { vehicleId, ...previousPeriod }, currency }),
   ]);
   const rows = rowsByBucket.flat();
+  const totals = combineTimedSums(rows, currency);
   const evidenceRows = rowsByBucket
     .filter((_, index) => buckets[index].from >= evidenceStart)
     .flat();
 
   return {
-    totals: combineTimedSums(rows, currency),
+    totals,
     previousTotals,
     networks: combineByKey(rows, 'networkId', networkRows =>
       combineTimedSums(networkRows, currency),
     ),
-    networkCosts: combineNetworkCosts(evidenceRows, currency),
+    networkCosts: combineNetworkCosts(evidenceRows, totals.costs[0]?.currency),
     series: {
       interval,
       buckets: buckets.map((bucket, index) => ({

@@ -16,6 +16,7 @@ import VehicleFilterChip from '../../components/lists/VehicleFilterChip';
 import { SPACING } from '../../config/theme';
 import { DAYS_IN_YEAR, getComparedPeriods } from '../../domain/statistics';
 import useIsForeground from '../../hooks/useIsForeground';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useSettings from '../../hooks/useSettings';
 import useVehicles from '../../hooks/useVehicles';
 import { useGetDashboardQuery } from '../../store/statisticsEndpoints';
@@ -32,6 +33,7 @@ const RANGE_OPTIONS = [
 export default function DashboardScreen({ navigation }) {
   const { currency } = useSettings();
   const { vehicles } = useVehicles();
+  const isNarrow = useIsNarrow();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
@@ -77,7 +79,7 @@ export default function DashboardScreen({ navigation }) {
     <Screen>
       <TabHeader title="Dashboard">
         <VehicleFilterChip value={vehicleId} onChange={setChosenVehicleId} />
-        {query.data && <IconAction {...exportAction} label="Export" />}
+        {query.data && !isNarrow && <IconAction {...exportAction} label="Export" />}
       </TabHeader>
       <ScrollContent>
         {query.data !== null && (
