@@ -74,7 +74,11 @@ describe('addStation', () => {
   });
 
   test('links a saved location at the station', () => {
-    const location = buildSavedLocation({ lat: 45.524, lng: -122.6718, networkId: WORK_NETWORK.id });
+    const location = buildSavedLocation({
+      lat: 45.524,
+      lng: -122.6718,
+      networkId: WORK_NETWORK.id,
+    });
 
     expect(
       addStation({}, buildStation(), { ...context, savedLocations: [location] }),

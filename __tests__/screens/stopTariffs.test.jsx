@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { HOME_NETWORK } from '../../src/config/builtInNetworks';
 import { listSavedLocations } from '../../src/database/savedLocations';
-import { createGeolocation } from '../../test/adapters';
+import { createGeolocation, createOfflineApi } from '../../test/adapters';
 import {
   buildOtherVehicle,
   buildSavedLocation,
@@ -110,6 +110,21 @@ describe('a home charge', () => {
       isEnergyEstimated: false,
     });
   });
+});
+
+test('a saved location takes its position from an address search', async () => {
+  const searchAddresses = async () => [{ address: '1 High St, Salem', lat: 44.94, lng: -123.03 }];
+  const { database } = await renderWithVehicle({ api: createOfflineApi({ searchAddresses }) });
+  await pressControl('More', 'tab');
+  await pressControl(/Saved locations/);
+  await pressControl('Add location');
+  await fillFields({ Address: '1 High' });
+  await pressControl(/1 High St/);
+  await pressControl('Save location');
+
+  expect(await listSavedLocations(database)).toMatchObject([
+    { name: 'Home', address: '1 High St, Salem', lat: 44.94, lng: -123.03 },
+  ]);
 });
 
 test('a saved location can be deleted', async () => {

@@ -96,7 +96,7 @@ test('a first saved location', async ({ page }) => {
   await openSavedLocations(page);
   await captureScreen(page, 'saved-locations-empty');
   await pressButton(page, 'Add location');
-  await fillFields(page, { Address: 'Salem' });
+  await fillFields(page, { Address: 'Larkspur Street' });
   await page.getByRole('switch').click();
   await pressButton(page, 'Save location');
   await captureScreen(page, 'saved-location-new', { isTall: true });

@@ -6,14 +6,14 @@ import { describeTariff } from '../../utils/tariffText';
 import { joinDetails } from '../../utils/text';
 import Notice from '../common/Notice';
 
-const MANUAL_ENTRY_MESSAGE = 'Choose the network below.';
+const MANUAL_ENTRY_MESSAGE = 'Choose the network.';
 
 function describeResult({ station, error, isDetected }, formatter) {
   if (error?.code === 'outside_region') {
     return {
       icon: 'map-marker-question-outline',
       title: 'Outside the covered region',
-      message: `There’s no charger data here. ${MANUAL_ENTRY_MESSAGE}`,
+      message: MANUAL_ENTRY_MESSAGE,
     };
   }
   if (error) {
@@ -21,7 +21,7 @@ function describeResult({ station, error, isDetected }, formatter) {
       tone: 'warning',
       icon: 'cloud-off-outline',
       title: error.code === 'rate_limited' ? 'Too many tries' : 'Needs connection',
-      message: 'You can still save this stop.',
+      message: 'You can still save.',
       actionLabel: 'Retry',
     };
   }
@@ -44,7 +44,7 @@ function describeResult({ station, error, isDetected }, formatter) {
 
 function describeDetection({ stop, savedLocation, tariff }, detection, formatter) {
   if (detection.isSearching) {
-    return { icon: 'radar', title: 'Looking for the station…', message: 'No need to wait.' };
+    return { icon: 'radar', title: 'Finding the station…', message: 'No need to wait.' };
   }
   if (savedLocation) {
     return {
@@ -64,7 +64,7 @@ function describeDetection({ stop, savedLocation, tariff }, detection, formatter
   return {
     icon: 'radar',
     title: 'At a public charger?',
-    message: detection.isDenied ? 'Allow location to detect it.' : 'Fill in its name and network.',
+    message: detection.isDenied ? 'Detect needs location.' : 'Look up its network.',
   };
 }
 

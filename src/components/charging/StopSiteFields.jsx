@@ -2,7 +2,7 @@ import DetectionNotice from './DetectionNotice';
 import NetworkField from './NetworkField';
 import OperatorNotice from './OperatorNotice';
 import StationNameField from './StationNameField';
-import { HOME_NETWORK } from '../../config/builtInNetworks';
+import { HOME_NETWORK, OTHER_NETWORK } from '../../config/builtInNetworks';
 import { getChangesOnLeaving } from '../../domain/stopSites';
 import { listHomeLocations } from '../../domain/tariffs';
 import useSavedLocations from '../../hooks/useSavedLocations';
@@ -10,6 +10,8 @@ import useSavedLocations from '../../hooks/useSavedLocations';
 export default function StopSiteFields({ form, detection }) {
   const [home] = listHomeLocations(useSavedLocations());
   const station = detection.result?.station;
+  const { initialDraft } = form;
+  const isDetectable = initialDraft.id === null || initialDraft.networkId === OTHER_NETWORK.id;
 
   function updateSavedLocation(networkId) {
     const { stop, savedLocation, setValues } = form;
@@ -23,7 +25,7 @@ export default function StopSiteFields({ form, detection }) {
 
   return (
     <>
-      <DetectionNotice form={form} detection={detection} />
+      {isDetectable && <DetectionNotice form={form} detection={detection} />}
       <NetworkField onEdit={updateSavedLocation} />
       {station && <OperatorNotice form={form} station={station} />}
       <StationNameField form={form} />

@@ -27,7 +27,6 @@ export default function StopTimeFields({ form: { stop, setValues } }) {
           name="endAt"
           label="Ended"
           suggestedValue={stop.isStartAutomatic ? undefined : stop.startAt}
-          isClearable
         />
       </FieldRow>
       <ScrollView
@@ -39,6 +38,11 @@ export default function StopTimeFields({ form: { stop, setValues } }) {
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
+        <AppChip
+          label="No end"
+          isSelected={stop.endAt === null}
+          onPress={() => setValues({ endAt: null })}
+        />
         {DURATIONS_MS.map(durationMs => (
           <AppChip
             key={durationMs}

@@ -36,5 +36,5 @@ export default function ShortcutRow() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -8 },
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },
-  label: { textAlign: 'center' },
+  label: { marginHorizontal: 3, textAlign: 'center' },
 });
