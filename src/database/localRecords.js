@@ -32,11 +32,15 @@ export async function countLiveRecords(database) {
 }
 
 /** Leaves no tombstones, so no other device changes. */
-export function eraseAllRecords(database) {
-  return database.executeBatch([
+export function buildEraseStatements() {
+  return [
     ...Object.values(TABLES).map(table => ({ sql: `DELETE ${buildOwnRowsSql(table)}` })),
     { sql: 'DELETE FROM SyncQueue' },
     { sql: 'DELETE FROM EmptyLookup' },
     { sql: 'UPDATE DatabaseIdentity SET id = lower(hex(randomblob(16)))' },
-  ]);
+  ];
+}
+
+export function eraseAllRecords(database) {
+  return database.executeBatch(buildEraseStatements());
 }

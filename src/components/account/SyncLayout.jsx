@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   status: { alignItems: 'center', gap: 2, marginBottom: 4 },
   ring: { padding: 7, borderRadius: RADIUS.pill },
   title: { marginTop: 8, textAlign: 'center' },
-  message: { textAlign: 'center' },
+  message: { alignSelf: 'stretch', textAlign: 'center' },
   body: { padding: SPACING.screen, paddingTop: 14, gap: 8 },
 });
