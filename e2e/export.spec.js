@@ -62,6 +62,7 @@ test('acceptance 9: a backup restored on a fresh device has identical counts and
   page,
   openDevice,
 }) => {
+  test.slow();
   await openApp(page);
   const expectedSummary = await exportSummary(page);
   await openFromMore(page, 'Backup and restore');

@@ -1,4 +1,4 @@
-import { buildOwnRowsSql } from './localRecords';
+import { buildEraseStatements, buildOwnRowsSql } from './localRecords';
 import { queryRecords } from './records';
 import { getStagingName } from './staging';
 import { TABLES } from './tables';
@@ -71,15 +71,11 @@ export async function mergeStagedRecords(database) {
   return sumBy(counts, count => count.rowCount);
 }
 
-/** The new database id invalidates the sync cursor, so a later sign-in pulls everything. */
+/** Erasing invalidates the sync cursor, so a later sign-in pulls everything. */
 export function replaceLocalRecords(database) {
   return database.executeBatch(
     wrapInWriteMode(WRITE_MODES.preserveTimestamp, [
-      ...DELETE_ORDER.map(table => ({
-        sql: `DELETE ${buildOwnRowsSql(table)}`,
-      })),
-      { sql: 'DELETE FROM SyncQueue' },
-      { sql: 'UPDATE DatabaseIdentity SET id = lower(hex(randomblob(16)))' },
+      ...buildEraseStatements(),
       ...INSERT_ORDER.map(buildInsertStatement),
     ]),
   );

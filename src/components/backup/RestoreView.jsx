@@ -45,8 +45,8 @@ export default function RestoreView({ backup, hasRecords, onClose }) {
         <RecordCountCard
           icon="file-check-outline"
           tone="success"
-          title={`Backup from ${formatDateTime(backup.createdAt)}`}
-          subtitle={backup.file.name}
+          title="In this backup"
+          subtitle={formatDateTime(backup.createdAt)}
           counts={backup.counts}
         />
         <SectionHeader title="How to restore" />

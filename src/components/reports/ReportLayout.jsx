@@ -22,12 +22,22 @@ export default function ReportLayout({
   exportFilter,
   exportKinds,
   totalsQuery,
+  emptyState,
   renderSummary,
   ...listProps
 }) {
   const { job, exportFile } = useExport(exportFilter.filter);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasRows = listProps.query.data?.pages[0].records.length > 0;
+  const emptyPeriodState = {
+    ...emptyState,
+    title: `${emptyState.title} on these dates`,
+    action: {
+      label: 'Show all time',
+      tone: 'info',
+      onPress: () => exportFilter.updateSelection({ period: null }),
+    },
+  };
   const summary = (
     <View style={styles.summary}>
       <QueryView query={totalsQuery} skeleton={<Skeleton rowCount={2} />}>
@@ -43,6 +53,7 @@ export default function ReportLayout({
       <MonthList
         listFilter={exportFilter}
         header={summary}
+        emptyState={exportFilter.selection.period ? emptyPeriodState : emptyState}
         bottomClearance={SPACING.card}
         {...listProps}
       />

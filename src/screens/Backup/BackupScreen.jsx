@@ -73,9 +73,11 @@ export default function BackupScreen() {
         <RecordCountCard
           icon={lastBackupAt ? 'shield-check-outline' : 'shield-alert-outline'}
           tone={lastBackupAt ? 'success' : 'warning'}
-          title={lastBackupAt ? 'Last backup' : 'No backup yet'}
+          title="On this phone"
           subtitle={
-            lastBackupAt ? formatter.formatDateTime(lastBackupAt) : 'One file holds all of this.'
+            lastBackupAt
+              ? `Last backup: ${formatter.formatDateTime(lastBackupAt)}`
+              : 'No backup yet'
           }
           counts={counts}
         />
@@ -87,7 +89,7 @@ export default function BackupScreen() {
         <LinkRow
           leading={<IconTile icon="backup-restore" size={40} />}
           title="Choose a backup"
-          subtitle="See what it holds before anything changes"
+          subtitle="See what it holds first"
           onPress={job.progress ? undefined : chooseBackup}
         />
       </>

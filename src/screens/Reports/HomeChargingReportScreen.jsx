@@ -11,7 +11,7 @@ import { joinDetails } from '../../utils/text';
 
 export default function HomeChargingReportScreen({ navigation }) {
   const exportFilter = useExportFilter({ period: getYearPeriod(Date.now()) });
-  const { filter, selection } = exportFilter;
+  const { filter } = exportFilter;
   const { currency, formatAmounts, formatEnergy } = useFormatter();
   const totalsQuery = useGetHomeChargingTotalsQuery({ filter, currency });
   const query = useGetStopPagesInfiniteQuery({ filter: getHomeFilter(filter), currency });
@@ -25,7 +25,7 @@ export default function HomeChargingReportScreen({ navigation }) {
       query={query}
       emptyState={{
         icon: 'home-lightning-bolt-outline',
-        title: selection.period ? 'No home charges on these dates' : 'No home charges',
+        title: 'No home charges',
         message: 'Charges on the Home network show here by vehicle, ready to hand in.',
         action: { label: 'Log a charge', onPress: () => navigation.navigate('StopEdit') },
       }}

@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/text';
 
 export default function MileageReportScreen({ navigation }) {
   const exportFilter = useExportFilter({ period: getYearPeriod(Date.now()) });
-  const { filter, selection } = exportFilter;
+  const { filter } = exportFilter;
   const { currency, formatDistance } = useFormatter();
   const { formatClaim } = useMileageRate();
   const totalsQuery = useGetMileageTotalsQuery({ filter, currency });
@@ -27,12 +27,9 @@ export default function MileageReportScreen({ navigation }) {
       query={query}
       emptyState={{
         icon: 'briefcase-outline',
-        title: selection.period ? 'No business trips on these dates' : 'No business trips',
+        title: 'No business trips',
         message: 'Set a trip’s purpose to Business, and it shows here with what you can claim.',
-        action: {
-          label: 'See all trips',
-          onPress: () => navigation.navigate('AllTrips', { period: selection.period }),
-        },
+        action: { label: 'See all trips', onPress: () => navigation.navigate('AllTrips') },
       }}
       renderSummary={totals => <MileageSummary totals={totals} />}
       renderRecord={trip => <MileageTripRow trip={trip} />}
