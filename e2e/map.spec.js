@@ -80,6 +80,21 @@ test('the mini map opens the trip on a full map', async ({ page }) => {
   await expect(page.getByRole('img', { name: /^End/ })).toBeInViewport();
 });
 
+test('after a drag, one button brings the trip back into view', async ({ page }) => {
+  await openApp(page, { data: 'single' });
+  await openTab(page, 'Map');
+  const endPin = page.getByRole('img', { name: /^End/ });
+  await expect(endPin).toBeInViewport();
+  await page.mouse.move(5, 300);
+  await page.mouse.down();
+  await page.mouse.move(385, 300, { steps: 4 });
+  await page.mouse.up();
+  await expect(endPin).not.toBeInViewport();
+  await pressButton(page, 'Show everything');
+
+  await expect(endPin).toBeInViewport();
+});
+
 test('a planned route starts a trip that is filled in', async ({ page }) => {
   await openApp(page);
   await planRouteTo(page, 'Medford');

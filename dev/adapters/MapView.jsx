@@ -9,9 +9,14 @@ import { projectPosition } from '../../src/domain/mapCamera';
 
 const IDLE_DELAY_MS = 120;
 
+// The stand-in has no world map, so an empty map shows the demo region.
+const REGION_CAMERA = { lat: 44.9, lng: -123, zoom: 7 };
+
 /** Takes the props of src/native/MapView.jsx, and draws the demo region in place of Google Maps. */
 export default function MapView(props) {
-  const { camera: requestedCamera, padding, markers, lines, isInteractive, onPress } = props;
+  const { padding, markers, lines, isInteractive, onPress } = props;
+  const isEmpty = markers.length === 0 && props.camera.zoom < 2;
+  const requestedCamera = isEmpty ? REGION_CAMERA : props.camera;
   const { colors } = useTheme();
   const [size, setSize] = useState(null);
   const [camera, setCamera] = useState(requestedCamera);

@@ -40,7 +40,7 @@ function MapView({ camera, padding, markers, lines, isInteractive, onCameraChang
     }
   }, [animation.scale, camera, isReady]);
 
-  // The event's region has no zoom, and covers the padding on one platform only.
+  // The event carries a region, which has no zoom.
   async function reportCamera() {
     const { center, zoom } = await mapRef.current.getCamera();
     setLineZoom(Math.round(zoom));

@@ -2,11 +2,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 
-export default function FloatingChips({ children }) {
+export default function FloatingChips({ style, children }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={style}
       contentContainerStyle={styles.chips}
     >
       {children}

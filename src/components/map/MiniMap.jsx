@@ -6,6 +6,8 @@ import MapCanvas from './MapCanvas';
 import useAdapters from '../../hooks/useAdapters';
 import useTripMap from '../../hooks/useTripMap';
 import Card from '../common/Card';
+import IconTile from '../common/IconTile';
+import Touchable from '../common/Touchable';
 
 const HEIGHT = 190;
 
@@ -21,15 +23,19 @@ export default function MiniMap({ trip }) {
     return null;
   }
   return (
-    <Card color="mapLand" aria-label="Show on the map" style={styles.card} onPress={openMap}>
+    <Card color="mapLand" style={styles.card}>
       <View style={styles.map} aria-hidden onLayout={event => setSize(event.nativeEvent.layout)}>
         {size && <MapCanvas size={size} isInteractive={false} onSelect={openMap} {...map} />}
       </View>
+      <Touchable aria-label="Show on the map" style={styles.cover} onPress={openMap}>
+        <IconTile icon="arrow-expand" size={32} isRound />
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  cover: { position: 'absolute', inset: 0, padding: 10, alignItems: 'flex-end' },
   map: { height: HEIGHT, pointerEvents: 'none' },
 });

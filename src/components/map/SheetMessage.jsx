@@ -18,8 +18,8 @@ export default function SheetMessage({ icon, tone, title, message, action, child
           {message && <AppText color="onSurfaceVariant">{message}</AppText>}
         </View>
       </View>
-      {children}
       {action && <AppButton {...action} />}
+      {children}
     </ScrollContent>
   );
 }

@@ -1,17 +1,24 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../config/theme';
 import useVehicles from '../../hooks/useVehicles';
 import { getVehicleOptions } from '../../utils/vehicleText';
 import AppChip from '../common/AppChip';
-import ChipRow from '../common/ChipRow';
 import SelectChip from '../common/SelectChip';
+import FloatingChips from '../map/FloatingChips';
 
 export default function PlanChips({ vehicle, assumptions, onVehicleChange, onAdjust }) {
   const { activeVehicles } = useVehicles();
   const label = `${assumptions.startPct}% · ${assumptions.reservePct}% reserve`;
 
   return (
-    <ChipRow style={styles.chips}>
+    <FloatingChips style={styles.chips}>
+      <AppChip
+        label={label}
+        aria-label={`Adjust the plan: ${label}`}
+        icon="tune-variant"
+        onPress={() => onAdjust()}
+      />
       {activeVehicles.length > 1 && (
         <SelectChip
           title="Vehicle"
@@ -21,16 +28,10 @@ export default function PlanChips({ vehicle, assumptions, onVehicleChange, onAdj
           onChange={onVehicleChange}
         />
       )}
-      <AppChip
-        label={label}
-        aria-label={`Adjust the plan: ${label}`}
-        icon="tune-variant"
-        onPress={() => onAdjust()}
-      />
-    </ChipRow>
+    </FloatingChips>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexWrap: 'nowrap', marginTop: -4 },
+  chips: { marginHorizontal: -SPACING.card, marginTop: -6 },
 });
