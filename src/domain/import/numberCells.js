@@ -1,5 +1,5 @@
 import { listSignCurrencies } from './currencySigns';
-import { parseTypedNumber } from '../typedNumber';
+import { isAmbiguousNumber, parseTypedNumber } from '../typedNumber';
 
 const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
 // Prefix, digits, exponent and suffix. The point in "Fr.12" belongs to the prefix.
@@ -57,9 +57,10 @@ export function splitNumberCell(text) {
 
 /** Returns the value of the result of `splitNumberCell`, or NaN. */
 export function getCellNumber({ digits, exponent, isNegative }, decimalSeparator) {
-  const magnitude =
-    exponent === null
-      ? parseTypedNumber(digits, decimalSeparator)
-      : Number(`${digits.replace(',', '.')}e${exponent}`);
+  const hasNoGrouping =
+    exponent !== null || (PLAIN_NUMBER.test(digits) && !isAmbiguousNumber(digits));
+  const magnitude = hasNoGrouping
+    ? Number(`${digits.replace(',', '.')}e${exponent ?? 0}`)
+    : parseTypedNumber(digits, decimalSeparator);
   return isNegative && magnitude !== 0 ? -magnitude : magnitude;
 }

@@ -1,3 +1,5 @@
+import { v7 as createAscendingUuid } from 'uuid';
+
 import processInChunks from './processInChunks';
 import { listNewRecords, resolveNetworks, resolveVehicles } from './resolveReferences';
 import { listPossibleDuplicates } from '../../database/importedRecords';
@@ -61,8 +63,9 @@ async function readEntries(
   };
 }
 
-function createImportedRecord(table, values) {
-  const record = createRecord(table, { id: values.id });
+/** Ids that ascend with the rows keep a large insert at the end of each index. */
+function createImportedRecord(table, emptyRecord, values) {
+  const record = { ...emptyRecord, id: values.id ?? createAscendingUuid() };
   for (const column of table.editableColumns) {
     record[column] = values[column] ?? record[column];
   }
@@ -73,6 +76,7 @@ function createImportedRecord(table, values) {
 async function separateDuplicates(database, kind, entries, onProgress) {
   const { identityField } = IMPORT_KINDS[kind];
   const table = TABLES[kind];
+  const emptyRecord = createRecord(table, {});
   // Rounding absorbs the error of a conversion from kilometers.
   const getIdentity = values =>
     `${values.vehicleId} ${values.startAt} ${values[identityField].toFixed(3)}`;
@@ -90,7 +94,7 @@ async function separateDuplicates(database, kind, entries, onProgress) {
         duplicateLineNumbers.push(lineNumber);
       } else {
         knownKeys.add(identity).add(values.id ?? identity);
-        records.push(createImportedRecord(table, values));
+        records.push(createImportedRecord(table, emptyRecord, values));
       }
     }
   }
@@ -131,6 +135,8 @@ export async function planImport(database, { draft, answers, onProgress }) {
     entries,
     fraction => onProgress((1 + fraction) / 2),
   );
+  const totals = getImportTotals(survey.kind, records, context.settings.currency);
+  await yieldToInterface();
 
   const listUsedIds = name => new Set(records.map(record => record[name]));
   const needsDefault = !context.vehicles.some(vehicle => vehicle.isDefault);
@@ -142,7 +148,7 @@ export async function planImport(database, { draft, answers, onProgress }) {
       (vehicle, index) => ({ ...vehicle, isDefault: needsDefault && index === 0 }),
     ),
     newNetworks: listNewRecords(networks, context.networks, listUsedIds('networkId')),
-    totals: getImportTotals(survey.kind, records, context.settings.currency),
+    totals,
     duplicateLineNumbers,
     problems,
   };
