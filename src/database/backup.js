@@ -35,10 +35,26 @@ function getStoredTimestampSql(table) {
   return `(SELECT updatedAt FROM ${table.name} WHERE id = ${getStagingName(table)}.id)`;
 }
 
+// A backup is in id order. Inserting in time order keeps the rows of a period together on disk.
+function getOrderColumn(table) {
+  return 'startAt' in table.fields ? 'startAt' : 'id';
+}
+
+/** Indexes the staged rows in the order of their insertion, which saves a sort that copies them all. */
+export function indexStagedRecords(database) {
+  return database.executeBatch(
+    INSERT_ORDER.map(table => {
+      const name = getStagingName(table);
+      return { sql: `CREATE INDEX ${name}InOrder ON ${name} (${getOrderColumn(table)})` };
+    }),
+  );
+}
+
 function buildInsertStatement(table) {
   const columns = table.columns.join(', ');
   return {
-    sql: `INSERT INTO ${table.name} (${columns}) SELECT ${columns} FROM ${getStagingName(table)}`,
+    sql: `INSERT INTO ${table.name} (${columns})
+      SELECT ${columns} FROM ${getStagingName(table)} ORDER BY ${getOrderColumn(table)}`,
   };
 }
 

@@ -1,5 +1,6 @@
 import { readBackup } from './readBackup';
 import {
+  indexStagedRecords,
   mergeStagedRecords,
   replaceLocalRecords,
   replaceSyncedRecords,
@@ -21,6 +22,7 @@ export function restoreBackup(database, { file, mode, isSignedIn, onProgress }) 
         records.length > 0 && stageRecords(database, TABLES[tableKey], records),
       onProgress: fraction => onProgress(fraction * STAGING_FRACTION),
     });
+    await indexStagedRecords(database);
     if (mode === 'merge') {
       return { settings, hasChanges: (await mergeStagedRecords(database)) > 0 };
     }
