@@ -1,4 +1,4 @@
-import { createRepeatedTripDraft } from '../../src/domain/tripDrafts';
+import { createRepeatedTripDraft, getChangesForReadings } from '../../src/domain/tripDrafts';
 import { buildTrip, buildVehicle } from '../../test/factories';
 
 function repeatTrip({ batteryPct = 90, stopCount = 0 } = {}) {
@@ -39,5 +39,19 @@ describe('a repeated trip', () => {
 
   test('leaves the end battery blank when the original had stops', () => {
     expect(repeatTrip({ stopCount: 1 }).endBatteryPct).toBeNull();
+  });
+});
+
+describe('a draft that moves to another vehicle', () => {
+  test('keeps its distance', () => {
+    const changes = getChangesForReadings(repeatTrip(), { odometer: 200, batteryPct: 70 });
+
+    expect(changes).toMatchObject({ startOdometer: 200, endOdometer: 350 });
+  });
+
+  test('loses its end odometer when that vehicle has no reading', () => {
+    const changes = getChangesForReadings(repeatTrip(), { odometer: null, batteryPct: null });
+
+    expect(changes.endOdometer).toBeNull();
   });
 });

@@ -178,6 +178,19 @@ describe('a completed trip', () => {
     expect(screen.getByLabelText('Title (optional)')).toHaveDisplayValue('Beach weekend');
   });
 
+  test('stays on its page when Cancel is pressed during a slow save', async () => {
+    const { database } = await openEditForm();
+    let finishWrite;
+    jest
+      .spyOn(database, 'executeBatch')
+      .mockReturnValue(new Promise(resolve => (finishWrite = resolve)));
+    await pressControl('Save trip');
+    await pressControl('Cancel');
+    await act(async () => finishWrite());
+
+    expect(await screen.findByText('Energy used')).toBeVisible();
+  });
+
   test('asks before dropping an edit', async () => {
     await openEditForm();
     await pressControl('Cancel');

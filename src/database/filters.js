@@ -22,8 +22,9 @@ function buildOptionalCondition(sql, value) {
 }
 
 // One variable holds the whole list, so a fleet of any size stays under the variable limit.
+// The unary plus keeps the query on the start-time index; the vehicle index would sort every page.
 function buildVehicleListCondition(tableName, vehicleIds) {
-  const sql = `${tableName}.vehicleId IN (SELECT id FROM Vehicle WHERE INSTR(?, id) > 0)`;
+  const sql = `+${tableName}.vehicleId IN (SELECT id FROM Vehicle WHERE INSTR(?, id) > 0)`;
   return buildOptionalCondition(sql, vehicleIds?.join(' '));
 }
 

@@ -46,3 +46,14 @@ export function createRepeatedTripDraft(context, trip) {
     endBatteryPct: isBatteryDropUsable ? endBatteryPct : null,
   };
 }
+
+/** Moves `draft` to another vehicle's `readings`. It keeps its distance, if it has one. */
+export function getChangesForReadings(draft, { odometer, batteryPct }) {
+  const isDistanceKept = [draft.startOdometer, draft.endOdometer, odometer].every(Number.isFinite);
+  return {
+    startOdometer: odometer,
+    endOdometer: isDistanceKept ? odometer + draft.endOdometer - draft.startOdometer : null,
+    startBatteryPct: batteryPct,
+    endBatteryPct: null,
+  };
+}

@@ -7,11 +7,22 @@ import { getDeviceLocale } from '../utils/deviceLocale';
 import { createNumberFormatter } from '../utils/numberFormatter';
 
 const locale = getDeviceLocale();
-const dateFormatter = createDateFormatter({ locale });
+
+// An Intl formatter keeps the time zone that it was created in, and a driver can leave that zone.
+const selectDateFormatter = createSelector([() => new Date().getTimezoneOffset()], () =>
+  createDateFormatter({ locale }),
+);
 
 const selectFormatter = createSelector(
-  [state => selectSettings(state).unit, state => selectSettings(state).currency],
-  (unit, currency) => ({ ...dateFormatter, ...createNumberFormatter({ locale, unit, currency }) }),
+  [
+    selectDateFormatter,
+    state => selectSettings(state).unit,
+    state => selectSettings(state).currency,
+  ],
+  (dateFormatter, unit, currency) => ({
+    ...dateFormatter,
+    ...createNumberFormatter({ locale, unit, currency }),
+  }),
 );
 
 /** Returns the number and date format functions for the person's units, currency and locale. */

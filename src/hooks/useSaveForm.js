@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import useFeedback from './useFeedback';
 
@@ -21,6 +21,10 @@ function pickChanges(initialValues, values) {
   return Object.fromEntries(changedEntries);
 }
 
+function announceFirstError(errors) {
+  AccessibilityInfo.announceForAccessibility(Object.values(errors)[0].message);
+}
+
 /**
  * Runs a form whose values are stored values (numbers, miles, epoch milliseconds, null for empty).
  * Pass the result to FormScreen.
@@ -35,14 +39,16 @@ export default function useSaveForm({ schema, defaultValues, onSave }) {
   const [saveError, setSaveError] = useState(null);
   const isSaving = useRef(false);
   const isLeaving = useRef(false);
+  const deferredAction = useRef(null);
+  const { isDirty, isSubmitting } = methods.formState;
 
-  usePreventRemove(methods.formState.isDirty, async ({ data }) => {
+  // Leaving waits for a running save, and the last action wins. The person's Back therefore cannot
+  // lose the input to a failure, or leave a second screen when `onSave` navigates too.
+  usePreventRemove(isDirty || isSubmitting, async ({ data }) => {
     Keyboard.dismiss();
-    if (
-      isSaving.current ||
-      isLeaving.current ||
-      (await requestConfirmation(DISCARD_CONFIRMATION))
-    ) {
+    if (isSaving.current) {
+      deferredAction.current = data.action;
+    } else if (isLeaving.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
       navigation.dispatch(data.action);
     }
   });
@@ -51,6 +57,9 @@ export default function useSaveForm({ schema, defaultValues, onSave }) {
     Keyboard.dismiss();
     try {
       await onSave(values, pickChanges(methods.formState.defaultValues, values));
+      if (deferredAction.current && navigation.isFocused()) {
+        navigation.dispatch(deferredAction.current);
+      }
     } catch (error) {
       setSaveError(error);
     }
@@ -61,9 +70,10 @@ export default function useSaveForm({ schema, defaultValues, onSave }) {
       return;
     }
     isSaving.current = true;
+    deferredAction.current = null;
     setSaveError(null);
     try {
-      await methods.handleSubmit(saveValues)();
+      await methods.handleSubmit(saveValues, announceFirstError)();
     } finally {
       isSaving.current = false;
     }

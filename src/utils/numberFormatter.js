@@ -7,6 +7,9 @@ import {
 
 export const NO_VALUE = '—';
 
+// Hermes on iOS rounds an exact half to even. This factor makes it round up, as it does elsewhere.
+const TIE_BREAKER = 1 + 4 * Number.EPSILON;
+
 // Constructing an Intl formatter is slow on Hermes.
 const numberFormats = new Map();
 
@@ -30,7 +33,9 @@ function joinFigure({ value, unit }) {
 /** Formats stored values (miles, miles per kWh, amounts per mile). A missing value is NO_VALUE. */
 export function createNumberFormatter({ locale, unit, currency: defaultCurrency }) {
   function formatWithOptions(value, options) {
-    return Number.isFinite(value) ? getNumberFormat(locale, options).format(value) : NO_VALUE;
+    return Number.isFinite(value)
+      ? getNumberFormat(locale, options).format(value * TIE_BREAKER)
+      : NO_VALUE;
   }
 
   function formatNumber(value, maximumFractionDigits = 0, minimumFractionDigits = 0) {

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
-import { Animated, Keyboard, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from './AppText';
 import IconAction from './IconAction';
 import { RADIUS, SPACING } from '../../config/theme';
+import useModalPresence from '../../hooks/useModalPresence';
 
+const MAX_HEIGHT_FRACTION = 0.85;
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 180;
 
@@ -14,8 +16,10 @@ const SLIDE_DURATION_MS = 180;
 export default function BottomSheet({ title, onDismiss, children }) {
   const { colors, animation } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE * animation.scale));
 
+  useModalPresence();
   useEffect(() => {
     Keyboard.dismiss();
     const slide = Animated.timing(translateY, {
@@ -27,7 +31,9 @@ export default function BottomSheet({ title, onDismiss, children }) {
     return slide.stop;
   }, [translateY]);
 
+  // A percentage would resolve against the inner of the two views that Paper renders on iOS.
   const sheetStyle = {
+    maxHeight: (windowHeight - insets.top) * MAX_HEIGHT_FRACTION,
     backgroundColor: colors.background,
     borderColor: colors.outlineVariant,
     paddingBottom: insets.bottom + 12,
@@ -40,7 +46,6 @@ export default function BottomSheet({ title, onDismiss, children }) {
         visible
         overlayAccessibilityLabel="Dismiss"
         style={styles.overlay}
-        contentContainerStyle={styles.container}
         onDismiss={onDismiss}
       >
         <Animated.View role="dialog" aria-label={title} style={[styles.sheet, sheetStyle]}>
@@ -59,9 +64,7 @@ export default function BottomSheet({ title, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { maxHeight: '85%' },
   sheet: {
-    flexShrink: 1,
     borderWidth: StyleSheet.hairlineWidth,
     paddingHorizontal: SPACING.screen,
     borderTopLeftRadius: RADIUS.sheet,

@@ -4,6 +4,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import AppText from './AppText';
 import TextButton from './TextButton';
 import { RADIUS } from '../../config/theme';
+import useModalPresence from '../../hooks/useModalPresence';
 
 export default function ConfirmDialog({
   title,
@@ -13,6 +14,7 @@ export default function ConfirmDialog({
   isDestructive = false,
   onAnswer,
 }) {
+  useModalPresence();
   return (
     <Portal>
       <Dialog visible style={styles.dialog} onDismiss={() => onAnswer(false)}>

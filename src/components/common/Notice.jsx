@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -16,6 +17,13 @@ const DEFAULT_ICONS = {
 /** A tinted banner. `action` is `{ label, onPress }`. */
 export default function Notice({ tone = 'info', icon, title, message, action }) {
   const { background, content } = TONES[tone];
+
+  useEffect(() => {
+    if (tone === 'error') {
+      AccessibilityInfo.announceForAccessibility(title ?? message);
+    }
+  }, [message, title, tone]);
+
   return (
     <Card color={background} style={styles.notice} role={tone === 'error' ? 'alert' : undefined}>
       <AppIcon name={icon ?? DEFAULT_ICONS[tone]} size={22} color={content} />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../../utils/errorMessages';
 import AppButton from '../common/AppButton';
+import AppText from '../common/AppText';
 import Notice from '../common/Notice';
 import FooterBar from '../layout/FooterBar';
 import Screen from '../layout/Screen';
@@ -24,6 +25,8 @@ export default function FormScreen({
 }) {
   const insets = useSafeAreaInsets();
   const { methods, saveError, submitForm } = form;
+  // The field can be scrolled out of view, and only a text input takes the focus.
+  const hasInvalidField = Object.keys(methods.formState.errors).length > 0;
 
   return (
     <FormProvider {...methods}>
@@ -42,6 +45,11 @@ export default function FormScreen({
             {saveError && (
               <Notice tone="error" message={getErrorMessage(saveError, errorMessages)} />
             )}
+            {hasInvalidField && (
+              <AppText variant="bodySmall" color="error" style={styles.reminder}>
+                Check the fields marked in red.
+              </AppText>
+            )}
             <AppButton
               isLoading={methods.formState.isSubmitting}
               onPress={submitForm}
@@ -56,4 +64,5 @@ export default function FormScreen({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  reminder: { textAlign: 'center' },
 });

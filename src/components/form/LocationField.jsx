@@ -50,7 +50,7 @@ export default function LocationField({
     if (location.isLocating) {
       return (
         <View style={styles.spinner}>
-          <ActivityIndicator aria-label="Finding your position" color={colors.primary} />
+          <ActivityIndicator accessibilityLabel="Finding your position" color={colors.primary} />
         </View>
       );
     }

@@ -14,8 +14,9 @@ import Touchable from '../common/Touchable';
 export default function PickerTrigger({ label, options, value, style, children, onChange }) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  // Android reports a selection when the picker mounts, and passes values as strings.
+  // Items are identified by index, because an option's value can be null.
   const selectedIndex = options.findIndex(option => option.value === value);
+  const selectedLabel = options[selectedIndex]?.label;
   const pickerProps = {
     selectedValue: String(selectedIndex),
     onValueChange: (_, index) => index !== selectedIndex && onChange(options[index].value),
@@ -30,7 +31,14 @@ export default function PickerTrigger({ label, options, value, style, children, 
         <View style={styles.content} aria-hidden>
           {children}
         </View>
-        <Picker accessibilityLabel={label} prompt={label} style={styles.overlay} {...pickerProps} />
+        <View style={StyleSheet.absoluteFill}>
+          <Picker
+            accessibilityLabel={`${label}: ${selectedLabel}`}
+            prompt={label}
+            style={styles.overlay}
+            {...pickerProps}
+          />
+        </View>
       </View>
     );
   }
@@ -39,7 +47,7 @@ export default function PickerTrigger({ label, options, value, style, children, 
     <>
       <Touchable
         aria-label={label}
-        aria-valuetext={options[selectedIndex]?.label}
+        aria-valuetext={selectedLabel}
         style={style}
         onPress={() => setIsOpen(true)}
       >
@@ -57,5 +65,6 @@ export default function PickerTrigger({ label, options, value, style, children, 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  overlay: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view that is fully transparent.
+  overlay: { flex: 1, opacity: 0.01 },
 });

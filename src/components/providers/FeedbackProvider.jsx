@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { v4 as createUuid } from 'uuid';
 
+import ModalHost from './ModalHost';
 import { RADIUS } from '../../config/theme';
 import { FeedbackContext } from '../../hooks/useFeedback';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -19,6 +20,10 @@ export default function FeedbackProvider({ children }) {
   const feedback = useMemo(() => {
     function showMessage(text, action) {
       setMessage({ id: createUuid(), text, action });
+      // The snackbar is a live region, which only Android announces.
+      if (Platform.OS === 'ios') {
+        AccessibilityInfo.announceForAccessibility(text);
+      }
     }
 
     function requestConfirmation(dialogProps) {
@@ -43,7 +48,7 @@ export default function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>
+      <ModalHost>
         {children}
         {confirmation && (
           <ConfirmDialog {...confirmation.dialogProps} onAnswer={answerConfirmation} />
@@ -61,7 +66,7 @@ export default function FeedbackProvider({ children }) {
             {message.text}
           </Snackbar>
         )}
-      </Portal.Host>
+      </ModalHost>
     </FeedbackContext>
   );
 }

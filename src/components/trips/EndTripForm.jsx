@@ -13,10 +13,13 @@ import FormScreen from '../form/FormScreen';
 import MoreDetails from '../form/MoreDetails';
 import NotesField from '../form/NotesField';
 
+const REPLACED_ROUTE_NAMES = ['ActiveTrip', 'EndTrip'];
+
 /** Replaces the Active Trip and End Trip screens, so that Back does not return to either. */
 function createDetailAction(tripId) {
   return state => {
-    const routes = [...state.routes.slice(0, -2), { name: 'TripDetail', params: { tripId } }];
+    const earlierRoutes = state.routes.filter(({ name }) => !REPLACED_ROUTE_NAMES.includes(name));
+    const routes = [...earlierRoutes, { name: 'TripDetail', params: { tripId } }];
     return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
   };
 }

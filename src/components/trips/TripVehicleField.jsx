@@ -1,5 +1,6 @@
 import { useFormContext, useFormState } from 'react-hook-form';
 
+import { getChangesForReadings } from '../../domain/tripDrafts';
 import useFeedback from '../../hooks/useFeedback';
 import useVehicles from '../../hooks/useVehicles';
 import { useLazyGetLatestReadingsQuery } from '../../store/vehicleEndpoints';
@@ -8,7 +9,7 @@ import SelectField from '../form/SelectField';
 
 /** Choosing a vehicle copies its battery size and, into a new trip, its latest readings. */
 export default function TripVehicleField() {
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const { defaultValues } = useFormState();
   const { runAction } = useFeedback();
   const { getVehicle, listVehiclesWith } = useVehicles();
@@ -18,8 +19,8 @@ export default function TripVehicleField() {
     setValue('batteryKwh', getVehicle(vehicleId).batteryKwh);
     if (defaultValues.id === null) {
       const readings = await getLatestReadings({ vehicleId }).unwrap();
-      setValue('startOdometer', readings.odometer);
-      setValue('startBatteryPct', readings.batteryPct);
+      const changes = getChangesForReadings(getValues(), readings);
+      Object.entries(changes).forEach(([name, value]) => setValue(name, value));
     }
   }
 
