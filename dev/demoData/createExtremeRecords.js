@@ -7,7 +7,7 @@ const DAY_COUNT = 120;
 const NAME_LENGTH = 60;
 const NAME_SUFFIX = ' of the Willamette Valley Agricultural Cooperative Association';
 const ODOMETER_OFFSET = 1_000_000;
-const SCALE = 40;
+const SCALE = 25;
 const PRICE_SCALE = 25;
 const LONG_NOTES = 'Headwind, a roof box, and a detour around the landslide on the pass. '.repeat(
   12,

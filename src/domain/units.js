@@ -27,11 +27,6 @@ export function convertRateFromMiles(amountPerMile, unit) {
   return convertToMiles(amountPerMile, unit);
 }
 
-/** Converts an amount per `unit` to an amount per mile. */
-export function convertRateToMiles(amountPerUnit, unit) {
-  return convertFromMiles(amountPerUnit, unit);
-}
-
 export function convertEfficiency(milesPerKwh, efficiencyUnit) {
   return EFFICIENCY_CONVERTERS[efficiencyUnit](milesPerKwh);
 }

@@ -1,4 +1,4 @@
-export const VIN_LENGTH = 17;
+const VIN_LENGTH = 17;
 
 const CHECK_DIGIT_INDEX = 8;
 const POSITION_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];

@@ -6,6 +6,9 @@ import AppText from './AppText';
 import Card from './Card';
 import TextButton from './TextButton';
 import { TONES } from '../../config/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
+
+const MAX_INLINE_LABEL_LENGTH = 10;
 
 const DEFAULT_ICONS = {
   info: 'information-outline',
@@ -17,6 +20,7 @@ const DEFAULT_ICONS = {
 /** A tinted banner. `action` is `{ label, onPress }`. */
 export default function Notice({ tone = 'info', icon, title, message, action }) {
   const { background, content } = TONES[tone];
+  const isActionBelow = useIsNarrow() || action?.label?.length > MAX_INLINE_LABEL_LENGTH;
 
   useEffect(() => {
     if (tone === 'error') {
@@ -34,8 +38,9 @@ export default function Notice({ tone = 'info', icon, title, message, action }) 
             {message}
           </AppText>
         )}
+        {action && isActionBelow && <TextButton {...action} style={styles.actionBelow} />}
       </View>
-      {action && <TextButton {...action} style={styles.action} />}
+      {action && !isActionBelow && <TextButton {...action} style={styles.inlineAction} />}
     </Card>
   );
 }
@@ -43,5 +48,6 @@ export default function Notice({ tone = 'info', icon, title, message, action }) 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   text: { flex: 1, gap: 2 },
-  action: { marginVertical: -8, maxWidth: '40%' },
+  inlineAction: { marginVertical: -8 },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -6, marginBottom: -10 },
 });

@@ -35,6 +35,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   title: { flexShrink: 1 },
-  values: { maxWidth: '45%', gap: 1 },
+  values: { maxWidth: '55%', gap: 1 },
   value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

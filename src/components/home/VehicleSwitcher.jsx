@@ -26,6 +26,8 @@ export default function VehicleSwitcher({ vehicle }) {
   const [setDefaultVehicle] = useSetDefaultVehicleMutation();
   const { currentData: readings } = useGetLatestReadingsQuery({ vehicleId: vehicle.id });
   const [isOpen, setIsOpen] = useState(false);
+  const model = describeModel(vehicle);
+  const isModelWorthShowing = model !== '' && model !== vehicle.name;
 
   function addVehicle() {
     setIsOpen(false);
@@ -44,7 +46,7 @@ export default function VehicleSwitcher({ vehicle }) {
         </View>
         <SecondaryText color="onHeaderVariant">
           {joinDetails(
-            describeModel(vehicle) || `${formatNumber(vehicle.batteryKwh, 1)} kWh battery`,
+            isModelWorthShowing ? model : `${formatNumber(vehicle.batteryKwh, 1)} kWh battery`,
             readings?.odometer && formatDistance(readings.odometer),
           )}
         </SecondaryText>
