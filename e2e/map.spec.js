@@ -95,6 +95,32 @@ test('after a drag, one button brings the trip back into view', async ({ page })
   await expect(endPin).toBeInViewport();
 });
 
+async function swipeVertically(page, locator, distance) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('a swipe up on the heading enlarges the list', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Nearby');
+  await swipeVertically(page, page.getByRole('heading', { name: '12 chargers' }), -120);
+
+  await expect(getButton(page, 'Shrink the list')).toBeVisible();
+});
+
+test('a swipe down on the handle shrinks the list', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Nearby');
+  await expect(page.getByRole('heading', { name: '12 chargers' })).toBeVisible();
+  await pressButton(page, 'Enlarge the list');
+  await swipeVertically(page, getButton(page, 'Shrink the list'), 120);
+
+  await expect(getButton(page, 'Enlarge the list')).toBeVisible();
+});
+
 test('a planned route starts a trip that is filled in', async ({ page }) => {
   await openApp(page);
   await planRouteTo(page, 'Medford');

@@ -49,6 +49,7 @@ function createMap({ animationScale = 1, ...props } = {}) {
         markers={[]}
         lines={[]}
         isInteractive
+        isVisible
         onCameraChange={jest.fn()}
         {...props}
       />
@@ -60,6 +61,14 @@ function createMap({ animationScale = 1, ...props } = {}) {
 function renderDashedLine(lengthDegrees) {
   const points = [0, lengthDegrees].map(lng => ({ lat: 0, lng }));
   render(createMap({ lines: [{ key: 'leg', points, isDashed: true }] }));
+}
+
+async function finishCameraMove() {
+  await act(async () => fireEvent(screen.getByTestId('map'), 'regionChangeComplete'));
+}
+
+function reportReady() {
+  fireEvent(screen.getByTestId('map'), 'mapReady');
 }
 
 function getProps(testID) {
@@ -106,14 +115,14 @@ describe('the camera', () => {
   test('goes to the latest request once the map is ready', () => {
     render(createMap({ camera: { lat: 0, lng: 0, zoom: 2 } }));
     screen.rerender(createMap());
-    fireEvent(screen.getByTestId('map'), 'mapReady');
+    reportReady();
 
     expect(mockCommands.animateCamera.mock.calls).toEqual([[NATIVE_CAMERA, { duration: 350 }]]);
   });
 
   test('stays where a gesture left it when only the markers change', () => {
     render(createMap());
-    fireEvent(screen.getByTestId('map'), 'mapReady');
+    reportReady();
     screen.rerender(createMap({ markers: [MARKER] }));
 
     expect(mockCommands.animateCamera).toHaveBeenCalledTimes(1);
@@ -121,7 +130,7 @@ describe('the camera', () => {
 
   test('jumps when motion is reduced', () => {
     render(createMap({ animationScale: 0 }));
-    fireEvent(screen.getByTestId('map'), 'mapReady');
+    reportReady();
 
     expect(mockCommands.setCamera).toHaveBeenCalledWith(NATIVE_CAMERA);
   });
@@ -129,9 +138,53 @@ describe('the camera', () => {
   test('is reported when it comes to rest', async () => {
     const onCameraChange = jest.fn();
     render(createMap({ onCameraChange }));
-    await act(async () => fireEvent(screen.getByTestId('map'), 'regionChangeComplete'));
+    reportReady();
+    await finishCameraMove();
 
     expect(onCameraChange).toHaveBeenCalledWith({ lat: 44, lng: -123, zoom: 11.2 });
+  });
+
+  test('is not read before the map is ready', async () => {
+    const onCameraChange = jest.fn();
+    render(createMap({ onCameraChange }));
+    await finishCameraMove();
+
+    expect(onCameraChange).not.toHaveBeenCalled();
+  });
+
+  test('of a recreated map goes to a request made while it was covered', () => {
+    render(createMap({ camera: { lat: 0, lng: 0, zoom: 2 } }));
+    reportReady();
+    screen.rerender(createMap({ isVisible: false }));
+    reportReady();
+
+    expect(mockCommands.setCamera.mock.calls).toEqual([[NATIVE_CAMERA]]);
+  });
+
+  test('of a recreated map stays where a gesture left it', async () => {
+    render(createMap());
+    reportReady();
+    await finishCameraMove();
+    reportReady();
+
+    expect(mockCommands.setCamera).toHaveBeenCalledWith(expect.objectContaining({ zoom: 11.2 }));
+  });
+});
+
+describe('a covered map', () => {
+  test('is unmounted when it is not ready yet', () => {
+    render(createMap());
+    screen.rerender(createMap({ isVisible: false }));
+
+    expect(screen.queryByTestId('map')).toBeNull();
+  });
+
+  test('stays mounted once it is ready', () => {
+    render(createMap());
+    reportReady();
+    screen.rerender(createMap({ isVisible: false }));
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 });
 
@@ -178,7 +231,8 @@ describe('a dash', () => {
 
   test('follows the zoom on iOS', async () => {
     renderDashedLine(1);
-    await act(async () => fireEvent(screen.getByTestId('map'), 'regionChangeComplete'));
+    reportReady();
+    await finishCameraMove();
 
     expect(getProps('line').lineDashPattern[0]).toBeCloseTo(535.1, 0);
   });

@@ -30,9 +30,15 @@ test('the lines between logged points are dashed', async () => {
 
 test('a pin shows the card of its charge', async () => {
   await openMap();
-  await pressControl('Charge · Albany Plaza', 'img');
+  await pressControl(/^Charge · Albany Plaza/, 'img');
 
   expect(await screen.findByRole('button', { name: '$10.00' })).toBeVisible();
+});
+
+test('the pin of a single trip’s charge shows its energy', async () => {
+  await openMap();
+
+  expect(screen.getByRole('img', { name: /^Charge/ })).toHaveTextContent('20.0 kWh');
 });
 
 test('without a map, a listed trip opens its details', async () => {

@@ -63,6 +63,27 @@ test('an entered efficiency replaces the assumed one', async () => {
   expect(await screen.findByText('75.0 kWh')).toBeVisible();
 });
 
+describe('for a vehicle in Wh/mi', () => {
+  async function openAssumptions() {
+    await planRoute({ vehicles: [buildVehicle({ connectors: ['CCS'], efficiencyUnit: 'Wh/mi' })] });
+    await pressControl(/^Adjust the plan/);
+  }
+
+  test('an average of 5 mi/kWh shows as 200', async () => {
+    await openAssumptions();
+
+    expect(await screen.findByLabelText('Efficiency')).toHaveDisplayValue('200');
+  });
+
+  test('an entered 250 takes 75 kWh over 300 mi', async () => {
+    await openAssumptions();
+    await fillFields({ Efficiency: '250' });
+    await pressControl('Update plan');
+
+    expect(await screen.findByText('75.0 kWh')).toBeVisible();
+  });
+});
+
 test('the reserve must be under the start level', async () => {
   await planRoute();
   await pressControl(/^Adjust the plan/);

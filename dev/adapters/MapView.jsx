@@ -71,7 +71,12 @@ export default function MapView(props) {
     >
       {size && (
         <Svg width={size.width} height={size.height} aria-hidden>
-          <Basemap zoom={camera.zoom} getScreenPoint={getScreenPoint} buildPath={buildPath} />
+          <Basemap
+            zoom={camera.zoom}
+            markerPoints={markers.map(getScreenPoint)}
+            getScreenPoint={getScreenPoint}
+            buildPath={buildPath}
+          />
           {lines.map(({ key, points, color, width, isDashed }) => (
             <Path
               key={key}

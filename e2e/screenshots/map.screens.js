@@ -28,7 +28,9 @@ test('map of trips', async ({ page }) => {
 
 test('mini map', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Home from Woodburn' }).first().click();
+  await openTab(page, 'Map');
+  await page.getByRole('button', { name: 'Home from Bandon' }).first().click();
+  await page.getByRole('button', { name: /Home from Bandon.*kWh/ }).click();
   await expect(page.getByRole('button', { name: 'Show on the map' })).toBeVisible();
   await captureScreen(page, 'map-mini');
 });

@@ -31,6 +31,13 @@ export function convertEfficiency(milesPerKwh, efficiencyUnit) {
   return EFFICIENCY_CONVERTERS[efficiencyUnit](milesPerKwh);
 }
 
+/** The inverse of convertEfficiency. A unit of energy per distance is its own inverse. */
+export function convertToMilesPerKwh(efficiency, efficiencyUnit) {
+  return efficiencyUnit.endsWith('/kWh')
+    ? efficiency / convertEfficiency(1, efficiencyUnit)
+    : convertEfficiency(efficiency, efficiencyUnit);
+}
+
 export function getDefaultEfficiencyUnit(unit) {
   return `${unit}/kWh`;
 }

@@ -5,7 +5,7 @@ import useSettings from './useSettings';
 import { planCharging } from '../domain/chargingPlan';
 import { resolvePlanAssumptions } from '../domain/planAssumptions';
 import { pricePlanStops } from '../domain/planCosts';
-import { useListPaidPricesQuery } from '../store/mapEndpoints';
+import { useListRecentNetworkTotalsQuery } from '../store/mapEndpoints';
 import { useGetTripTotalsQuery } from '../store/tripEndpoints';
 import { useGetLatestReadingsQuery } from '../store/vehicleEndpoints';
 
@@ -22,7 +22,7 @@ export default function useChargingPlan({ route, vehicle, overrides }) {
   const queries = [
     useGetLatestReadingsQuery({ vehicleId }, options),
     useGetTripTotalsQuery({ filter: { vehicleId }, currency }, options),
-    useListPaidPricesQuery({ filter: {}, currency }, options),
+    useListRecentNetworkTotalsQuery({ currency }, options),
   ];
   const [readings, tripTotals, networkTotals] = queries.map(query => query.currentData);
 
@@ -46,9 +46,9 @@ export default function useChargingPlan({ route, vehicle, overrides }) {
     const unpricedPlan = planCharging({ route, batteryKwh, connectors, ...assumptions });
     return {
       ...unpricedPlan,
-      ...pricePlanStops(unpricedPlan.stops, { networkTotals, networks, currency }),
+      ...pricePlanStops(unpricedPlan.stops, { networkTotals, networks }),
     };
-  }, [assumptions, currency, networks, networkTotals, route, vehicle]);
+  }, [assumptions, networks, networkTotals, route, vehicle]);
 
   return { assumptions, plan, failedQuery: queries.find(query => query.isError) };
 }

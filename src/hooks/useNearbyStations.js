@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import useFormatter from './useFormatter';
 import { findFastestConnector } from '../domain/chargerPower';
 import { useListStationsQuery } from '../store/lookupEndpoints';
-import { createLocationPin, createStationPin } from '../utils/mapPins';
+import { createCenterPin, createStationPin } from '../utils/mapPins';
 
 /** Returns the `query` for the `stations` around `center`, if any, and MapCanvas's props. */
 export default function useNearbyStations(center, { radiusKm, connector, minKw }) {
@@ -28,8 +28,7 @@ export default function useNearbyStations(center, { radiusKm, connector, minKw }
     const pins = (shownStations ?? []).map(station =>
       createStationPin(station, findFastestConnector(station, connector && [connector]), formatter),
     );
-    // The center lies under the chargers, which it would otherwise keep from being pressed.
-    const fixedPins = center ? [{ ...createLocationPin('start', center), zIndex: 0 }] : [];
+    const fixedPins = center ? [createCenterPin(center)] : [];
     return { pins, fixedPins, focus: [...fixedPins, ...pins] };
   }, [center, connector, formatter, shownStations]);
 

@@ -21,15 +21,27 @@ const CAMERA_DURATION_MS = 350;
  * - `markers` are `{ key, lat, lng, label, anchorY, zIndex, content, onPress }`. `content` is drawn
  *   once for each `key`, so the key must change when the content does.
  * - `lines` are `{ key, points, color, width, isDashed }`.
+ * - `isVisible` is false while another screen covers the map.
  */
-function MapView({ camera, padding, markers, lines, isInteractive, onCameraChange, onPress }) {
+function MapView({
+  camera,
+  padding,
+  markers,
+  lines,
+  isInteractive,
+  isVisible,
+  onCameraChange,
+  onPress,
+}) {
   const { colors, animation } = useTheme();
   const mapRef = useRef(null);
+  const latestCameraRef = useRef(camera);
   const [initialCamera] = useState(() => convertToNativeCamera(camera));
   const [isReady, setIsReady] = useState(false);
   const [lineZoom, setLineZoom] = useState(Math.round(camera.zoom));
 
   useEffect(() => {
+    latestCameraRef.current = camera;
     if (!isReady) {
       return;
     }
@@ -44,7 +56,18 @@ function MapView({ camera, padding, markers, lines, isInteractive, onCameraChang
   async function reportCamera() {
     const { center, zoom } = await mapRef.current.getCamera();
     setLineZoom(Math.round(zoom));
-    onCameraChange({ lat: center.latitude, lng: center.longitude, zoom });
+    latestCameraRef.current = { lat: center.latitude, lng: center.longitude, zoom };
+    onCameraChange(latestCameraRef.current);
+  }
+
+  // Android recreates a map that was covered from its saved state, which lacks any later move.
+  function restoreCamera() {
+    mapRef.current.setCamera(convertToNativeCamera(latestCameraRef.current));
+  }
+
+  // On Android, a map that is covered before it is ready never draws its markers or lines.
+  if (!isReady && !isVisible) {
+    return null;
   }
 
   return (
@@ -64,8 +87,9 @@ function MapView({ camera, padding, markers, lines, isInteractive, onCameraChang
       toolbarEnabled={false}
       showsIndoors={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={reportCamera}
+      onMapReady={isReady ? restoreCamera : () => setIsReady(true)}
+      // getCamera() rejects until the map is ready.
+      onRegionChangeComplete={isReady ? reportCamera : undefined}
       onPress={() => onPress()}
     >
       {lines.map(line => (

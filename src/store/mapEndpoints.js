@@ -1,11 +1,14 @@
 import { databaseApi } from './databaseApi';
 import { defineQuery } from './queryFunctions';
 import { getMapRecords } from '../database/mapRecords';
-import { listStopTotalsByNetwork } from '../database/stopTotals';
+import { listRecentNetworkTotals } from '../database/recentNetworkTotals';
 
-export const { useGetMapRecordsQuery, useListPaidPricesQuery } = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    getMapRecords: build.query(defineQuery(getMapRecords, ['Trips', 'Stops', 'Networks'])),
-    listPaidPrices: build.query(defineQuery(listStopTotalsByNetwork, ['Stops'])),
-  }),
-});
+export const { useGetMapRecordsQuery, useListRecentNetworkTotalsQuery } =
+  databaseApi.injectEndpoints({
+    endpoints: build => ({
+      getMapRecords: build.query(defineQuery(getMapRecords, ['Trips', 'Stops', 'Networks'])),
+      listRecentNetworkTotals: build.query(
+        defineQuery(listRecentNetworkTotals, ['Stops', 'Networks']),
+      ),
+    }),
+  });

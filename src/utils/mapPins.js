@@ -1,4 +1,5 @@
 import { getSiteName } from './mapText';
+import { describeStopEnergy } from './stopText';
 import { joinDetails } from './text';
 import { FAST_CHARGER_KW, ULTRA_FAST_CHARGER_KW } from '../domain/chargerPower';
 
@@ -14,9 +15,25 @@ export function createSitePin(site) {
   return { ...site, label: joinDetails(name, getSiteName(site)), appearance };
 }
 
+/** Turns the pin of a stop, from createSitePin, into one that shows the stop's energy. */
+export function addStopEnergy(pin, formatter) {
+  const text = describeStopEnergy(pin.stop, formatter);
+  return {
+    ...pin,
+    label: joinDetails(pin.label, text),
+    appearance: { tone: pin.appearance.tone, text, hasPointer: true },
+  };
+}
+
 /** `kind` is 'start' or 'end', and `location` is `{ name, lat, lng }`. */
 export function createLocationPin(kind, { name, lat, lng }) {
   return { id: kind, lat, lng, label: name, appearance: SITE_KINDS[kind].appearance };
+}
+
+/** The center of a search lies under the chargers, which it would keep from being pressed. */
+export function createCenterPin(center) {
+  const pin = createLocationPin('start', center);
+  return { ...pin, appearance: { ...pin.appearance, hasHalo: true }, zIndex: 0 };
 }
 
 export function getPowerTone(kw) {
@@ -41,6 +58,5 @@ export function createStationPin(station, connector, { formatPower }) {
       text,
       hasPointer: true,
     },
-    station,
   };
 }

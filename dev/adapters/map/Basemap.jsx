@@ -12,6 +12,8 @@ const STREET_ZOOM = 10.5;
 const BLOCK_DEGREES = 0.006;
 const BLOCK_COUNT = 8;
 const LABEL_SIZE = { width: 84, height: 22 };
+const LABEL_OFFSET = 20;
+const MARKER_RADIUS = 14;
 
 function convertPoints(points) {
   return points.map(([lat, lng]) => ({ lat, lng }));
@@ -47,8 +49,17 @@ function createStreets(town) {
 
 const STREETS = towns.flatMap(createStreets);
 
-/** A label is left out when it would overlap an earlier one. */
-function placeLabels(getScreenPoint) {
+function isLabelCovered({ x, y }, markerPoints) {
+  const centerX = x + LABEL_OFFSET + LABEL_SIZE.width / 2;
+  return markerPoints.some(
+    point =>
+      Math.abs(point.x - centerX) < LABEL_SIZE.width / 2 + MARKER_RADIUS &&
+      Math.abs(point.y - y) < LABEL_SIZE.height / 2 + MARKER_RADIUS,
+  );
+}
+
+/** A label is left out when it would overlap an earlier one or a marker. */
+function layOutLabels(getScreenPoint, markerPoints) {
   const labels = [];
   for (const town of towns) {
     const { x, y } = getScreenPoint(town);
@@ -56,14 +67,14 @@ function placeLabels(getScreenPoint) {
       label =>
         Math.abs(label.x - x) < LABEL_SIZE.width && Math.abs(label.y - y) < LABEL_SIZE.height,
     );
-    if (!isOverlapping) {
+    if (!isOverlapping && !isLabelCovered({ x, y }, markerPoints)) {
       labels.push({ name: town.name, x, y });
     }
   }
   return labels;
 }
 
-export default function Basemap({ zoom, getScreenPoint, buildPath }) {
+export default function Basemap({ zoom, markerPoints, getScreenPoint, buildPath }) {
   const { colors } = useTheme();
   const roadScale = Math.min(Math.max((zoom - 3) / 7, 0.3), 1.6);
 
@@ -83,8 +94,8 @@ export default function Basemap({ zoom, getScreenPoint, buildPath }) {
         ))}
       </G>
       <G fill={colors.onSurfaceVariant} fontFamily={FONT_FAMILIES.medium} fontSize={11}>
-        {placeLabels(getScreenPoint).map(({ name, x, y }) => (
-          <Text key={name} x={x + 20} y={y + 4}>
+        {layOutLabels(getScreenPoint, markerPoints).map(({ name, x, y }) => (
+          <Text key={name} x={x + LABEL_OFFSET} y={y + 4}>
             {name}
           </Text>
         ))}

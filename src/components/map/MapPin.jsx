@@ -9,15 +9,19 @@ import AppText from '../common/AppText';
 // These are close to the map's own colours, so their outline carries the contrast.
 const OUTLINED_TONES = ['info', 'success'];
 
+const HALO_SIZE = 76;
+
 /**
  * A disc that holds an `icon` or `text`, or a plain dot. With `hasPointer` it stands above its
- * position. The transparent frame widens the touch target.
+ * position, and with `hasHalo` it shows from under other pins. The transparent frame widens the
+ * touch target.
  */
 export default function MapPin({
   tone,
   icon,
   text,
   hasPointer = false,
+  hasHalo = false,
   isSmall = false,
   isSelected = false,
 }) {
@@ -29,7 +33,8 @@ export default function MapPin({
   const borderColor = isSelected ? colors.onSurface : outlineColor;
 
   return (
-    <View style={[styles.frame, hasPointer && styles.pointerFrame]}>
+    <View style={[styles.frame, hasPointer && styles.pointerFrame, hasHalo && styles.haloFrame]}>
+      {hasHalo && <View style={[styles.halo, { backgroundColor: background }]} />}
       {hasPointer && (
         <View
           style={[
@@ -68,6 +73,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pointerFrame: { justifyContent: 'flex-end', paddingBottom: 6 },
+  haloFrame: { width: HALO_SIZE, height: HALO_SIZE },
+  halo: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, opacity: 0.16 },
   body: {
     minWidth: 28,
     minHeight: 28,

@@ -29,7 +29,7 @@ export default function MapSheet({ heights, isExpanded, header, children, onExpa
       PanResponder.create({
         onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
           Math.abs(dy) > Math.max(DRAG_THRESHOLD, Math.abs(dx)),
-        onPanResponderMove: (_, { vy }) => vy !== 0 && onExpandedChange(vy < 0),
+        onPanResponderMove: (_, { dy }) => dy !== 0 && onExpandedChange(dy < 0),
       }),
     [onExpandedChange],
   );

@@ -11,7 +11,7 @@ import Touchable from '../common/Touchable';
 
 const HEIGHT = 190;
 
-/** A still map of `trip` that opens a full-screen one. Renders nothing without a map or a position. */
+/** A still map of `trip` that opens a full one. Renders nothing without a map or a position. */
 export default function MiniMap({ trip }) {
   const navigation = useNavigation();
   const { MapView } = useAdapters();

@@ -1,10 +1,9 @@
-import { useState } from 'react';
-
 import MapLayout from './MapLayout';
 import RecordRow from './RecordRow';
 import SheetHeader from './SheetHeader';
 import SheetList from './SheetList';
 import useFormatter from '../../hooks/useFormatter';
+import usePinSelection from '../../hooks/usePinSelection';
 import useTripMap from '../../hooks/useTripMap';
 import { describeRecordCounts, getSiteName } from '../../utils/mapText';
 
@@ -21,33 +20,29 @@ function listDistinct(records) {
 export default function TripMapLayout({ records, controls, sheetHeader, children }) {
   const formatter = useFormatter();
   const map = useTripMap(records);
-  const [selection, setSelection] = useState(null);
-
-  // The pins are looked up again, so that an edited or deleted record does not show stale.
-  const selectedIds = new Set(selection?.pins.map(pin => pin.id));
-  const sites = map.focus.filter(site => selectedIds.has(site.id));
+  const { selectedItems, mapProps, closeAction } = usePinSelection(map.focus);
+  const sites = selectedItems ?? [];
   const trips = listDistinct(sites.map(site => site.trip));
   const stops = listDistinct(sites.map(site => site.stop));
-  const hasSelection = sites.length > 0;
 
   const selectionHeader = (
     <SheetHeader
       title={sites.map(getSiteName).find(Boolean) ?? 'At this spot'}
       subtitle={describeRecordCounts(trips.length, stops.length, formatter)}
-      closeAction={{ label: 'Close', onPress: () => setSelection(null) }}
+      closeAction={closeAction}
     />
   );
 
   return (
     <MapLayout
-      map={{ ...map, selectedId: hasSelection ? selection.id : null, onSelect: setSelection }}
+      map={{ ...map, ...mapProps }}
       controls={controls}
       sheetRatio={SHEET_RATIO}
-      sheetHeader={hasSelection ? selectionHeader : sheetHeader}
+      sheetHeader={selectedItems ? selectionHeader : sheetHeader}
     >
-      {hasSelection ? (
+      {selectedItems ? (
         <SheetList
-          key={selection.id}
+          key={mapProps.selectedId}
           items={[...trips, ...stops].sort((first, second) => second.startAt - first.startAt)}
           renderItem={record => <RecordRow record={record} />}
         />

@@ -30,7 +30,7 @@ export default function PlanDetails({ origin, destination, vehicle, plan, assump
         <SecondaryText>
           {plan.totalCost === null
             ? 'Costs show once you’ve logged a public charge with its cost.'
-            : 'Costs use the prices you’ve paid.'}{' '}
+            : 'Costs use the latest prices you’ve paid.'}{' '}
           Times are estimates. Cold, speed and hills use more energy.
         </SecondaryText>
       )}

@@ -50,8 +50,8 @@ export default function CompletedTripView({ trip }) {
         trip={trip}
         header={
           <View style={styles.header}>
-            <TripSummary trip={trip} />
             <MiniMap trip={trip} />
+            <TripSummary trip={trip} />
           </View>
         }
         footer={

@@ -17,8 +17,8 @@ import StationFilters from '../../components/stations/StationFilters';
 import { DEFAULT_RADIUS_KM } from '../../domain/searchRadius';
 import useFormatter from '../../hooks/useFormatter';
 import useNearbyStations from '../../hooks/useNearbyStations';
+import usePinSelection from '../../hooks/usePinSelection';
 import useStartLocation from '../../hooks/useStartLocation';
-import useStationSelection from '../../hooks/useStationSelection';
 import { formatStationDistance } from '../../utils/stationText';
 
 const SHEET_RATIO = 0.44;
@@ -37,7 +37,7 @@ export default function NearbyScreen({ navigation, route }) {
     minKw: null,
   });
   const { query, stations, map } = useNearbyStations(center, filter);
-  const { selectedStations, mapProps, closeAction } = useStationSelection(stations);
+  const { selectedItems: selectedStations, mapProps, closeAction } = usePinSelection(stations);
   const listedStations = selectedStations ?? stations;
   const updateFilter = changes => setFilter({ ...filter, ...changes });
 

@@ -2,8 +2,12 @@ import FieldRow from '../../components/form/FieldRow';
 import FormScreen from '../../components/form/FormScreen';
 import NumberField from '../../components/form/NumberField';
 import PercentField from '../../components/form/PercentField';
-import { planAssumptionsSchema } from '../../domain/planAssumptions';
-import { convertFromMiles, getDefaultEfficiencyUnit } from '../../domain/units';
+import { createPlanAssumptionsSchema } from '../../domain/planAssumptions';
+import {
+  convertEfficiency,
+  convertToMilesPerKwh,
+  getDefaultEfficiencyUnit,
+} from '../../domain/units';
 import useSaveForm from '../../hooks/useSaveForm';
 import useSettings from '../../hooks/useSettings';
 import useVehicles from '../../hooks/useVehicles';
@@ -11,21 +15,30 @@ import useVehicles from '../../hooks/useVehicles';
 /** Params: `vehicleId`, the plan's current `assumptions`, and the `overrides` among them. */
 export default function PlanAssumptionsScreen({ navigation, route }) {
   const { vehicleId, assumptions, overrides } = route.params;
-  const { efficiencySource, ...defaultValues } = assumptions;
+  const { startPct, reservePct, milesPerKwh, efficiencySource } = assumptions;
   const { unit } = useSettings();
-  const { name } = useVehicles().getVehicle(vehicleId);
+  const { name, efficiencyUnit: vehicleUnit } = useVehicles().getVehicle(vehicleId);
+  const efficiencyUnit = vehicleUnit ?? getDefaultEfficiencyUnit(unit);
+
+  function returnOverrides(_, { efficiency, ...levelChanges }) {
+    const changes = {
+      ...levelChanges,
+      ...(efficiency && { milesPerKwh: convertToMilesPerKwh(efficiency, efficiencyUnit) }),
+    };
+    navigation.popTo('RoutePlanner', { overrides: { ...overrides, ...changes } }, { merge: true });
+  }
+
   const form = useSaveForm({
-    schema: planAssumptionsSchema,
-    defaultValues,
-    onSave: (_, changes) =>
-      navigation.popTo(
-        'RoutePlanner',
-        { overrides: { ...overrides, ...changes } },
-        { merge: true },
-      ),
+    schema: createPlanAssumptionsSchema(efficiencyUnit),
+    defaultValues: {
+      startPct,
+      reservePct,
+      efficiency: convertEfficiency(milesPerKwh, efficiencyUnit),
+    },
+    onSave: returnOverrides,
   });
   const efficiencyHints = {
-    average: `The average of ${name}. Lower it for cold weather, high speed or a heavy load.`,
+    average: `The average of ${name}. Cold, high speed or a heavy load use more energy.`,
     typical: `A typical value, until ${name} has an average of its own.`,
     entered: 'Your own value, for this plan only.',
   };
@@ -38,15 +51,14 @@ export default function PlanAssumptionsScreen({ navigation, route }) {
           name="reservePct"
           label="Reserve"
           hint="The lowest level you’ll accept."
-          nextField="milesPerKwh"
+          nextField="efficiency"
         />
       </FieldRow>
       <NumberField
-        name="milesPerKwh"
+        name="efficiency"
         label="Efficiency"
-        unit={getDefaultEfficiencyUnit(unit)}
-        scale={convertFromMiles(1, unit)}
-        fractionDigits={2}
+        unit={efficiencyUnit}
+        fractionDigits={efficiencyUnit.startsWith('Wh') ? 0 : 2}
         hint={efficiencyHints[efficiencySource]}
       />
     </FormScreen>

@@ -12,9 +12,9 @@ import PlanSheet from '../../components/planner/PlanSheet';
 import RouteEndsCard from '../../components/planner/RouteEndsCard';
 import RouteStationList from '../../components/planner/RouteStationList';
 import useChargingPlan from '../../hooks/useChargingPlan';
+import usePinSelection from '../../hooks/usePinSelection';
 import useRouteMap from '../../hooks/useRouteMap';
 import useStartLocation from '../../hooks/useStartLocation';
-import useStationSelection from '../../hooks/useStationSelection';
 import useVehicles from '../../hooks/useVehicles';
 import { useGetRouteQuery } from '../../store/lookupEndpoints';
 
@@ -49,7 +49,7 @@ export default function RoutePlannerScreen({ navigation, route: { name, params =
     connectors: vehicle?.connectors,
     stops: plan?.stops,
   });
-  const { selectedStations, mapProps, closeAction } = useStationSelection(stations);
+  const { selectedItems: selectedStations, mapProps, closeAction } = usePinSelection(stations);
   const isOriginNeeded = !origin && Boolean(destination || position.isDenied);
   const isLoaded = Boolean(route && (plan || !vehicle));
 
