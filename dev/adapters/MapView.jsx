@@ -40,6 +40,14 @@ export default function MapView(props) {
     };
   }
 
+  /** Approximates the center and size of a pill that stands above its position, or of a disc. */
+  function getMarkerArea(marker) {
+    const { x, y } = getScreenPoint(marker);
+    return marker.anchorY === 1
+      ? { x, y: y - 20, width: 72, height: 24 }
+      : { x, y, width: 28, height: 24 };
+  }
+
   function buildPath(positions) {
     const points = positions.map(getScreenPoint);
     return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
@@ -73,7 +81,7 @@ export default function MapView(props) {
         <Svg width={size.width} height={size.height} aria-hidden>
           <Basemap
             zoom={camera.zoom}
-            markerPoints={markers.map(getScreenPoint)}
+            markerAreas={markers.map(getMarkerArea)}
             getScreenPoint={getScreenPoint}
             buildPath={buildPath}
           />

@@ -13,7 +13,6 @@ const BLOCK_DEGREES = 0.006;
 const BLOCK_COUNT = 8;
 const LABEL_SIZE = { width: 84, height: 22 };
 const LABEL_OFFSET = 20;
-const MARKER_RADIUS = 14;
 
 function convertPoints(points) {
   return points.map(([lat, lng]) => ({ lat, lng }));
@@ -49,17 +48,17 @@ function createStreets(town) {
 
 const STREETS = towns.flatMap(createStreets);
 
-function isLabelCovered({ x, y }, markerPoints) {
+function isLabelCovered({ x, y }, markerAreas) {
   const centerX = x + LABEL_OFFSET + LABEL_SIZE.width / 2;
-  return markerPoints.some(
-    point =>
-      Math.abs(point.x - centerX) < LABEL_SIZE.width / 2 + MARKER_RADIUS &&
-      Math.abs(point.y - y) < LABEL_SIZE.height / 2 + MARKER_RADIUS,
+  return markerAreas.some(
+    area =>
+      Math.abs(area.x - centerX) < (LABEL_SIZE.width + area.width) / 2 &&
+      Math.abs(area.y - y) < (LABEL_SIZE.height + area.height) / 2,
   );
 }
 
 /** A label is left out when it would overlap an earlier one or a marker. */
-function layOutLabels(getScreenPoint, markerPoints) {
+function layOutLabels(getScreenPoint, markerAreas) {
   const labels = [];
   for (const town of towns) {
     const { x, y } = getScreenPoint(town);
@@ -67,14 +66,14 @@ function layOutLabels(getScreenPoint, markerPoints) {
       label =>
         Math.abs(label.x - x) < LABEL_SIZE.width && Math.abs(label.y - y) < LABEL_SIZE.height,
     );
-    if (!isOverlapping && !isLabelCovered({ x, y }, markerPoints)) {
+    if (!isOverlapping && !isLabelCovered({ x, y }, markerAreas)) {
       labels.push({ name: town.name, x, y });
     }
   }
   return labels;
 }
 
-export default function Basemap({ zoom, markerPoints, getScreenPoint, buildPath }) {
+export default function Basemap({ zoom, markerAreas, getScreenPoint, buildPath }) {
   const { colors } = useTheme();
   const roadScale = Math.min(Math.max((zoom - 3) / 7, 0.3), 1.6);
 
@@ -94,7 +93,7 @@ export default function Basemap({ zoom, markerPoints, getScreenPoint, buildPath 
         ))}
       </G>
       <G fill={colors.onSurfaceVariant} fontFamily={FONT_FAMILIES.medium} fontSize={11}>
-        {layOutLabels(getScreenPoint, markerPoints).map(({ name, x, y }) => (
+        {layOutLabels(getScreenPoint, markerAreas).map(({ name, x, y }) => (
           <Text key={name} x={x + LABEL_OFFSET} y={y + 4}>
             {name}
           </Text>

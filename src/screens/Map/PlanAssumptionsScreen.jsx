@@ -38,7 +38,7 @@ export default function PlanAssumptionsScreen({ navigation, route }) {
     onSave: returnOverrides,
   });
   const efficiencyHints = {
-    average: `The average of ${name}. Cold, high speed or a heavy load use more energy.`,
+    average: `The average of ${name}. Cold, speed and a heavy load use more energy.`,
     typical: `A typical value, until ${name} has an average of its own.`,
     entered: 'Your own value, for this plan only.',
   };
@@ -50,7 +50,7 @@ export default function PlanAssumptionsScreen({ navigation, route }) {
         <PercentField
           name="reservePct"
           label="Reserve"
-          hint="The lowest level you’ll accept."
+          hint="Always kept spare."
           nextField="efficiency"
         />
       </FieldRow>
