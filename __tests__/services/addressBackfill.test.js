@@ -61,6 +61,16 @@ test.each(['1 High St', '1 high st.  bath', '1 High St, Bath'])('completes "%s"'
 });
 
 test.each([
+  ['1 High Street', '1 High St, Bath'],
+  ['851 N. Juniper Ave', '851 North Juniper Avenue, Bandon'],
+])('takes "%s" for "%s"', async (text, address) => {
+  api.searchAddresses.mockResolvedValue([{ ...PLACE, address }]);
+
+  expect(await backfillStop({ address: text })).toMatchObject({ address, lat: 51.38 });
+});
+
+test.each([
+  ['another kind of street', '1 High Rd', [PLACE]],
   ['part of a name', '1 High', [PLACE]],
   ['two matches', '1 High St', [PLACE, { ...PLACE, address: '1 High St, Wells' }]],
   ['no match', 'Behind the barn', []],
@@ -130,4 +140,25 @@ test('looks up the newest 100 locations in one run', async () => {
   const { chargingStops } = await runBackfill(await createDatabaseWithStops(...stopValues));
 
   expect(chargingStops.filter(stop => stop.address === null)).toMatchObject([{ startAt: 0 }]);
+});
+
+test('completes a back-dated record that was logged after a large import', async () => {
+  const importedValues = Array.from({ length: 400 }, (_, index) => ({
+    startAt: 5000 + index,
+    address: `${index} Mill Lane`,
+  }));
+  const database = await createDatabaseWithStops(...importedValues, { ...POSITION, startAt: 1 });
+  const { chargingStops } = await runBackfill(database);
+
+  expect(chargingStops.find(stop => stop.startAt === 1).address).toBe('Address at 51.5');
+});
+
+test('starts no lookup after 15 seconds', async () => {
+  const database = await createDatabaseWithStops(...[1, 2, 3].map(lat => ({ lat, lng: 0 })));
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => api.getAddress.mock.calls.length * 8000);
+  await runBackfill(database).finally(() => clock.mockRestore());
+
+  expect(api.getAddress).toHaveBeenCalledTimes(2);
 });

@@ -2,6 +2,7 @@ import { buildPlaceholders } from './records';
 import { wrapInWriteMode, WRITE_MODES } from './writeMode';
 
 const MAX_LISTED_COUNT = 300;
+const LAST_ADDED_ROW_COUNT = 20;
 
 function defineSource(tableName, indexName, [lat, lng, address]) {
   const lookupKeySql = `IFNULL('text:' || ${address}, 'position:' || ${lat} || ',' || ${lng})`;
@@ -18,24 +19,38 @@ const SOURCES = [
 // "Home" names the person's own site, although a town of that name exists.
 const SITE_NAMES = 'SELECT name FROM SavedLocation UNION ALL SELECT name FROM Network';
 
-function buildSelectSql(source, sourceIndex) {
+function buildSelectSql(source, sourceIndex, indexSql) {
   return `SELECT ${sourceIndex} AS sourceIndex, id, startAt, ${source.lookupKeySql} AS lookupKey,
       ${source.lat} AS lat, ${source.lng} AS lng, ${source.address} AS address
-    FROM ${source.tableName} INDEXED BY ${source.indexName}
+    FROM ${source.tableName} ${indexSql}
     WHERE ${source.isPartialSql}
       AND ${source.lookupKeySql} NOT IN (SELECT lookupKey FROM EmptyLookup)
       AND (${source.address} IS NULL OR ${source.address} COLLATE NOCASE NOT IN (${SITE_NAMES}))`;
 }
 
+function buildLastAddedSql(source, sourceIndex) {
+  return `${buildSelectSql(source, sourceIndex, 'NOT INDEXED')}
+    AND rowid > (SELECT MAX(rowid) FROM ${source.tableName}) - ${LAST_ADDED_ROW_COUNT}`;
+}
+
+function buildNewestSql(source, sourceIndex) {
+  return buildSelectSql(source, sourceIndex, `INDEXED BY ${source.indexName}`);
+}
+
 /**
- * Returns the newest locations that have a position without an address, or the reverse, and whose
- * lookup has not come back empty. Equal locations share a `lookupKey`.
+ * Returns locations that have a position without an address, or the reverse, and whose lookup has
+ * not come back empty. Equal locations share a `lookupKey`. Those of the records added last come
+ * first, so that a back-dated one does not wait behind an import, and then the newest by date.
  */
-export function listPartialLocations(database) {
-  return database.executeQuery(
-    `${SOURCES.map(buildSelectSql).join(' UNION ALL ')}
+export async function listPartialLocations(database) {
+  const lastAddedLocations = await database.executeQuery(
+    `${SOURCES.map(buildLastAddedSql).join(' UNION ALL ')} ORDER BY startAt DESC`,
+  );
+  const newestLocations = await database.executeQuery(
+    `${SOURCES.map(buildNewestSql).join(' UNION ALL ')}
     ORDER BY startAt DESC LIMIT ${MAX_LISTED_COUNT}`,
   );
+  return [...lastAddedLocations, ...newestLocations];
 }
 
 /**

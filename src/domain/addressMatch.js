@@ -1,8 +1,34 @@
+// The server's search accepts the same abbreviations.
+const ABBREVIATIONS = new Map([
+  ['avenue', 'ave'],
+  ['boulevard', 'blvd'],
+  ['court', 'ct'],
+  ['drive', 'dr'],
+  ['fort', 'ft'],
+  ['highway', 'hwy'],
+  ['lane', 'ln'],
+  ['mount', 'mt'],
+  ['parkway', 'pkwy'],
+  ['place', 'pl'],
+  ['road', 'rd'],
+  ['saint', 'st'],
+  ['street', 'st'],
+  ['north', 'n'],
+  ['south', 's'],
+  ['east', 'e'],
+  ['west', 'w'],
+  ['northeast', 'ne'],
+  ['northwest', 'nw'],
+  ['southeast', 'se'],
+  ['southwest', 'sw'],
+]);
+
 function normalizeAddress(text) {
   return text
     .toLowerCase()
     .split(/[\s,.]+/)
     .filter(Boolean)
+    .map(word => ABBREVIATIONS.get(word) ?? word)
     .join(' ');
 }
 
@@ -12,8 +38,8 @@ function listAddressPrefixes(address) {
 }
 
 /**
- * Returns the only one of `places` whose address is `text`, or null. Case, punctuation and omitted
- * trailing parts, such as the town, make no difference.
+ * Returns the only one of `places` whose address is `text`, or null. Case, punctuation, common
+ * abbreviations and omitted trailing parts, such as the town, make no difference.
  */
 export function findExactMatch(text, places) {
   const normalizedText = normalizeAddress(text);
