@@ -53,6 +53,17 @@ describe('signing in', () => {
     expect(await screen.findByText('Coast weekend')).toBeVisible();
   });
 
+  test('leaves a notice on the home screen until the records have arrived', async () => {
+    const { api } = await startApp();
+    api.pullItems = () => new Promise(() => {});
+    await pressControl(/Sign in to sync/);
+    await signIn();
+    await expectHeading('Syncing…');
+    await pressControl('Back');
+
+    expect(await screen.findByText('Getting your records…')).toBeVisible();
+  });
+
   test('accepts an address with spaces and capitals', async () => {
     await openSignInForm();
     await signIn(' Driver@Example.com ');

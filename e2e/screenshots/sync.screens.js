@@ -24,6 +24,13 @@ function failRequests(page, status, code) {
   return page.route('**/api/sync/**', route => route.fulfill({ status, json: { code } }));
 }
 
+/** Capturing a stalled request can take longer than its timeout. */
+function disableRequestTimeout(page) {
+  return page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} }),
+  );
+}
+
 test('signing in', async ({ page }) => {
   const email = createEmail();
   await openApp(page);
@@ -46,12 +53,20 @@ test('signing in', async ({ page }) => {
   await captureScreen(page, 'sync-more');
 });
 
+test('first download', async ({ page }) => {
+  await disableRequestTimeout(page);
+  await openApp(page, { data: 'empty' });
+  await page.route('**/api/sync/pull*', () => {});
+  await page.getByRole('button', { name: 'Sign in to sync' }).click();
+  await signIn(page, createEmail());
+  await expectSyncStatus(page, 'Syncing…');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'sync-first-download');
+});
+
 test('interrupted sync', async ({ page }) => {
   let pushCount = 0;
-  // Capturing the stalled upload can take longer than the request's timeout.
-  await page.addInitScript(() =>
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} }),
-  );
+  await disableRequestTimeout(page);
   await openApp(page, { data: 'large', tripCount: '1000' });
   await page.route('**/api/sync/push', route => ++pushCount === 1 && route.continue());
   await openSyncScreen(page, 'Sync is off');
@@ -93,7 +108,6 @@ test('support', async ({ page }) => {
   await openApp(page, { network: 'offline' });
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Settings' }).click();
-  await captureScreen(page, 'sync-settings');
   await page.getByRole('button', { name: 'Contact support' }).click();
   await fillFields(page, { Email: 'driver@example.com', Message: 'How do I add a second car?' });
   await pressButton(page, 'Send message');

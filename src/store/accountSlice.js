@@ -30,6 +30,11 @@ export const { mergeAccountState } = accountSlice.actions;
 export const { selectAccountState, selectIsOwnerDifferent, selectIsSignedIn } =
   accountSlice.selectors;
 
+/** True from signing in until one sync has finished. The phone may lack records until then. */
+export function selectIsFirstSyncDue(state) {
+  return selectIsSignedIn(state) && selectAccountState(state).lastSyncedAt === null;
+}
+
 /** Stores first, so that a failed write cannot leave the state ahead of the next launch. */
 export function updateAccountState(changes) {
   return async (dispatch, getState) => {

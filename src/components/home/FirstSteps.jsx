@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import useVehicles from '../../hooks/useVehicles';
-import { selectIsSignedIn } from '../../store/accountSlice';
+import { selectIsFirstSyncDue, selectIsSignedIn } from '../../store/accountSlice';
 import AppButton from '../common/AppButton';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
@@ -20,6 +20,7 @@ export default function FirstSteps() {
   const navigation = useNavigation();
   const hasArchivedVehicles = useVehicles().vehicles.length > 0;
   const isSignedIn = useSelector(selectIsSignedIn);
+  const isFirstSyncDue = useSelector(selectIsFirstSyncDue);
   const links = hasArchivedVehicles
     ? [{ title: 'Archived vehicles', icon: 'archive-outline', routeName: 'Vehicles' }]
     : WAYS_TO_BRING_RECORDS.filter(({ routeName }) => routeName !== 'Account' || !isSignedIn);
@@ -29,7 +30,7 @@ export default function FirstSteps() {
       <Card>
         <RowContent
           leading={<IconTile icon="car-electric" />}
-          title={hasArchivedVehicles ? 'Add a vehicle' : 'Add your first vehicle'}
+          title={hasArchivedVehicles || isFirstSyncDue ? 'Add a vehicle' : 'Add your first vehicle'}
           subtitle="All you need is its battery size."
         />
         <AppButton

@@ -1,5 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
+import FirstSyncNotice from '../../components/account/FirstSyncNotice';
 import FirstSteps from '../../components/home/FirstSteps';
 import HomeHero from '../../components/home/HomeHero';
 import RecentTrips from '../../components/home/RecentTrips';
@@ -9,10 +11,12 @@ import HeroScreen from '../../components/layout/HeroScreen';
 import { SPACING } from '../../config/theme';
 import useBottomClearance from '../../hooks/useBottomClearance';
 import useVehicles from '../../hooks/useVehicles';
+import { selectIsFirstSyncDue } from '../../store/accountSlice';
 
 export default function HomeScreen() {
   const { defaultVehicle } = useVehicles();
   const paddingBottom = useBottomClearance();
+  const isFirstSyncDue = useSelector(selectIsFirstSyncDue);
 
   return (
     <HeroScreen>
@@ -20,6 +24,7 @@ export default function HomeScreen() {
         <ScrollView {...scrollProps}>
           {defaultVehicle ? <HomeHero /> : <WelcomeHero />}
           <View style={[styles.body, { paddingBottom }]}>
+            {isFirstSyncDue && <FirstSyncNotice />}
             {defaultVehicle ? (
               <>
                 <ShortcutRow />
