@@ -121,9 +121,13 @@ paths:
           in: query
           description: The `lastSyncAt` of the previous page. Omit it to start from the beginning.
           schema: { type: string, maxLength: 200 }
+        - name: limit
+          in: query
+          description: The most rows to return. A client on a weak connection lowers it.
+          schema: { type: integer, minimum: 1, maximum: 500, default: 500 }
       responses:
         '200':
-          description: One page of at most 500 rows.
+          description: One page of rows, in version order.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PullPage' }
@@ -347,7 +351,7 @@ components:
 
     PushResult:
       type: object
-      required: [rejectedItems]
+      required: [rejectedItems, skippableRange]
       properties:
         rejectedItems:
           type: array
@@ -359,6 +363,15 @@ components:
               rowId: { type: string }
               code: { type: string, enum: [invalid_row, unknown_table] }
               message: { type: string }
+        skippableRange:
+          description: >-
+            Two cursors with only this push's rows between them, exactly as they were pushed. A
+            client whose cursor is `from` may replace it with `to`. Null if a stored row differs.
+          type: [object, 'null']
+          required: [from, to]
+          properties:
+            from: { type: string }
+            to: { type: string }
 
     PulledItem:
       type: object

@@ -167,6 +167,35 @@ describe.each([
     ]);
   });
 
+  test('sends no more rows than `limit`', async () => {
+    await pushRows('networks', ...buildNetworks(3));
+    const { items, hasMore } = await api.pullItems(undefined, { limit: 2 });
+
+    expect([items.length, hasMore]).toEqual([2, true]);
+  });
+
+  test('offers to skip from the cursor before a push to the cursor after it', async () => {
+    const from = await pushAndGetCursor('trips', buildTrip());
+    const { skippableRange } = await pushRows('networks', ...buildNetworks(2));
+
+    expect(skippableRange).toEqual({ from, to: (await api.pullItems(from)).lastSyncAt });
+  });
+
+  test.each([999, 1000])('offers no skip after a push dated %d loses to 1000', async updatedAt => {
+    const trip = buildTrip({ title: 'Stored' });
+    await pushRows('trips', trip);
+    const result = await pushRows('trips', buildTrip(), { ...trip, title: 'Pushed', updatedAt });
+
+    expect(result.skippableRange).toBeNull();
+  });
+
+  test('offers no skip when the stored row keeps an omitted value', async () => {
+    const { notes, ...trip } = buildTrip({ notes: 'Kept' });
+    await pushRows('trips', { ...trip, notes });
+
+    expect((await pushRows('trips', { ...trip, updatedAt: 1001 })).skippableRange).toBeNull();
+  });
+
   test('refuses a cursor from before an epoch rotation', async () => {
     const { lastSyncAt } = await api.pullItems();
     await server.rotateEpoch();

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { buildInsertStatements } from '../../src/database/records';
+import { TABLES } from '../../src/database/tables';
 import { createTrip } from '../../src/database/trips';
 import AppError from '../../src/domain/AppError';
 import * as actions from '../../src/store/accountActions';
@@ -239,6 +241,48 @@ describe('a signed-in phone', () => {
     await advanceTime(1000);
 
     expect(server.listRows(EMAIL)[1]).toMatchObject({ address: '1 High St' });
+  });
+});
+
+describe('on a connection that carries 30 rows a request', () => {
+  const createTrips = () => Array.from({ length: 150 }, () => buildTrip());
+
+  /** Rows take half a second each, and the request times out after 15 seconds. */
+  async function transferRows(rowCount) {
+    await new Promise(resolve => setTimeout(resolve, Math.min(rowCount * 500, 15_000)));
+    if (rowCount > 30) {
+      throw new AppError('TIMEOUT', 'timeout of 15000ms exceeded');
+    }
+  }
+
+  beforeEach(async () => {
+    const serverApi = server.createApi(adapters.tokenStorage);
+    api.pushItems.mockImplementation(async items => {
+      await transferRows(items.length);
+      return serverApi.pushItems(items);
+    });
+    api.pullItems.mockImplementation(async (since, options) => {
+      const page = await serverApi.pullItems(since, options);
+      await transferRows(page.items.length);
+      return page;
+    });
+  });
+
+  test('a large queue gets through', async () => {
+    await adapters.database.executeBatch(buildInsertStatements(TABLES.trips, createTrips()));
+    await signIn();
+    await advanceTime(HOUR_MS);
+
+    expect(server.listRows(EMAIL)).toHaveLength(151);
+  });
+
+  test('a large account arrives', async () => {
+    const otherSession = await createSession(server);
+    await otherSession.api.pushItems(createTrips().map(trip => createItem('trips', trip)));
+    await signIn();
+    await advanceTime(HOUR_MS);
+
+    expect((await readAllRecords(adapters.database)).trips).toHaveLength(151);
   });
 });
 

@@ -65,8 +65,9 @@ export function createApiClient({ baseUrl, tokenStorage }) {
     /** @type {(items: Schemas['PushedItem'][], options?: RequestOptions) => Promise<Schemas['PushResult']>} */
     pushItems: (items, options) => http.post('/sync/push', { items }, options),
 
-    /** @type {(since?: string, options?: RequestOptions) => Promise<Schemas['PullPage']>} */
-    pullItems: (since, options) => http.get('/sync/pull', { params: { since }, ...options }),
+    /** @type {(since?: string, options?: RequestOptions & { limit?: number }) => Promise<Schemas['PullPage']>} */
+    pullItems: (since, { limit, signal } = {}) =>
+      http.get('/sync/pull', { params: { since, limit }, signal }),
 
     /** @type {(body: RequestBody<'createSupportRequest'>) => Promise<void>} */
     sendSupportMessage: ({ email, message }) => http.post('/support', { email, message }),

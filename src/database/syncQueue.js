@@ -25,8 +25,8 @@ async function listEntries(database, conditionSql, limit) {
   return entriesByTable.flat();
 }
 
-export function listPendingEntries(database, limit) {
-  return listEntries(database, 'rejectionCode IS NULL', limit);
+export function listPendingEntries(database, limit, afterId) {
+  return listEntries(database, `rejectionCode IS NULL AND id > ${afterId}`, limit);
 }
 
 export function listRejectedEntries(database) {

@@ -18,7 +18,7 @@ function invalidateAfterSync(hasChanges) {
   return { ...databaseApi.util.invalidateTags(tags), meta: { isFromSync: true } };
 }
 
-function syncRecords(signal) {
+function syncRecords(signal, batchSizer) {
   return async (dispatch, getState, { api, database }) => {
     const { account, cursor } = selectAccountState(getState());
     let hasChanges = false;
@@ -27,6 +27,7 @@ function syncRecords(signal) {
     try {
       await synchronize({
         api,
+        batchSizer,
         database,
         signal,
         accountId: account.id,
@@ -73,11 +74,11 @@ function backfillRecords(signal) {
 }
 
 /** The scheduler's job. The backfill follows the pull, which may bring the same addresses. */
-export function runSyncJob(signal) {
+export function runSyncJob(signal, batchSizer) {
   return async (dispatch, getState, { crashReporter }) => {
     try {
       if (selectIsSignedIn(getState())) {
-        await dispatch(syncRecords(signal));
+        await dispatch(syncRecords(signal, batchSizer));
       }
       if (selectSyncState(getState()).isBackfillDue && !selectIsOwnerDifferent(getState())) {
         await dispatch(backfillRecords(signal));

@@ -6,6 +6,7 @@ import { databaseApi } from './databaseApi';
 import { selectStartup } from './startupSlice';
 import { requestSync, runWithSyncPaused } from './syncActions';
 import { runSyncJob } from './syncJob';
+import { createBatchSizer } from '../services/sync/batchSizer';
 import { createScheduler } from '../services/sync/scheduler';
 
 function isRecordWrite(action) {
@@ -25,7 +26,8 @@ function selectShouldRun(state) {
 
 /** Starts the sync job at launch, on reconnect, on foreground, after a write and on demand. */
 export function syncMiddleware({ dispatch, getState }) {
-  const scheduler = createScheduler(signal => dispatch(runSyncJob(signal)));
+  const batchSizer = createBatchSizer();
+  const scheduler = createScheduler(signal => dispatch(runSyncJob(signal, batchSizer)));
 
   return next => action => {
     if (runWithSyncPaused.match(action)) {

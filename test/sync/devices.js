@@ -1,6 +1,7 @@
 import { buildOwnRowsSql } from '../../src/database/localRecords';
 import { queryRecords } from '../../src/database/records';
 import { TABLES } from '../../src/database/tables';
+import { createBatchSizer } from '../../src/services/sync/batchSizer';
 import { synchronize } from '../../src/services/sync/synchronize';
 
 export const EMAIL = 'driver@example.com';
@@ -17,7 +18,13 @@ export async function createSession(server, email = EMAIL) {
 /** Returns a signed-in phone without its store. `sync(overrides)` runs the sync service once. */
 export async function createDevice(server, database, email) {
   const { api, account } = await createSession(server, email);
-  const device = { api, database, accountId: account.id, cursor: null };
+  const device = {
+    api,
+    database,
+    accountId: account.id,
+    cursor: null,
+    batchSizer: createBatchSizer(),
+  };
   device.sync = overrides =>
     synchronize({
       ...device,

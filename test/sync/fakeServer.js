@@ -32,19 +32,19 @@ function findRejectionCode({ table, rowId, op, row }) {
   return isValid ? null : 'invalid_row';
 }
 
+/** Returns whether a pull would bring the sender a row that differs from the pushed one. */
 function storeItem(account, { table, rowId, row }) {
   const key = `${table}/${rowId}`;
   const storedRow = account.entries[key]?.row;
   const nullRow = Object.fromEntries(Object.keys(RECORD_FIELDS[table]).map(name => [name, null]));
   const mergedRow = { ...nullRow, ...storedRow, ...copyJson(row) };
-  if (!storedRow || !isSameJson(mergedRow, storedRow)) {
-    const isNewer = !storedRow || row.updatedAt > storedRow.updatedAt;
-    account.entries[key] = {
-      table,
-      version: ++account.version,
-      row: isNewer ? mergedRow : storedRow,
-    };
+  const version = ++account.version;
+  if (isSameJson(mergedRow, storedRow)) {
+    return false;
   }
+  const isNewer = !storedRow || row.updatedAt > storedRow.updatedAt;
+  account.entries[key] = { table, version, row: isNewer ? mergedRow : storedRow };
+  return !isSameJson(account.entries[key].row, { ...nullRow, ...row });
 }
 
 function createPulledItem({ table, row }) {
@@ -82,23 +82,30 @@ export function createFakeServer({ pageSize = 500 } = {}) {
     );
   }
 
+  function formatCursor(account, version) {
+    return `${epoch}.${account.id}.${version}`;
+  }
+
   function pushItems(account, items) {
     if (items.length > MAX_PUSH_ITEM_COUNT) {
       throw createHttpError(400, 'invalid_request');
     }
+    const from = formatCursor(account, account.version);
     const rejectedItems = [];
+    let hasDifferentRow = false;
     for (const item of items) {
       const code = findRejectionCode(item);
       if (code) {
         rejectedItems.push({ table: item.table, rowId: item.rowId, code, message: code });
-      } else {
-        storeItem(account, item);
+      } else if (storeItem(account, item)) {
+        hasDifferentRow = true;
       }
     }
-    return { rejectedItems };
+    const to = formatCursor(account, account.version);
+    return { rejectedItems, skippableRange: hasDifferentRow ? null : { from, to } };
   }
 
-  function pullItems(account, since = `${epoch}.${account.id}.0`) {
+  function pullItems(account, since = formatCursor(account, 0), { limit = pageSize } = {}) {
     const [cursorEpoch, accountId, version] = since.split('.');
     if (version === undefined) {
       throw createHttpError(400, 'invalid_cursor');
@@ -109,22 +116,22 @@ export function createFakeServer({ pageSize = 500 } = {}) {
     const entries = Object.values(account.entries)
       .filter(entry => entry.version > Number(version))
       .sort((first, second) => first.version - second.version);
-    const pageEntries = entries.slice(0, pageSize);
+    const pageEntries = entries.slice(0, Math.min(limit, pageSize));
     return {
       items: pageEntries.map(createPulledItem),
-      lastSyncAt: `${epoch}.${account.id}.${pageEntries.at(-1)?.version ?? version}`,
-      hasMore: entries.length > pageSize,
+      lastSyncAt: formatCursor(account, pageEntries.at(-1)?.version ?? version),
+      hasMore: entries.length > pageEntries.length,
     };
   }
 
   function createApi(tokenStorage) {
     function requireAccount(handleRequest) {
-      return async argument => {
+      return async (...parameters) => {
         const token = await tokenStorage.getToken();
         if (!emailsByToken.has(token)) {
           throw createHttpError(401, 'unauthorized');
         }
-        return handleRequest(accountsByEmail[emailsByToken.get(token)], argument, token);
+        return handleRequest(accountsByEmail[emailsByToken.get(token)], ...parameters);
       };
     }
 
@@ -133,7 +140,7 @@ export function createFakeServer({ pageSize = 500 } = {}) {
         codesByEmail.set(email.toLowerCase(), String(nextCode++));
       },
       createToken: async credentials => createToken(credentials),
-      deleteToken: requireAccount((account, argument, token) => emailsByToken.delete(token)),
+      deleteToken: requireAccount(async () => emailsByToken.delete(await tokenStorage.getToken())),
       deleteAccount: requireAccount(deleteAccount),
       pushItems: requireAccount(pushItems),
       pullItems: requireAccount(pullItems),

@@ -178,6 +178,36 @@ describe('a pull', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
+  test('does not bring the phone’s own push back', async () => {
+    const onPage = jest.fn();
+    await editTrip(first, { title: 'Own' }, 2000);
+    await first.sync(interceptResponse(first, 'pullItems', onPage));
+
+    expect(onPage).toHaveBeenCalledWith(expect.objectContaining({ items: [] }));
+  });
+
+  test('brings another phone’s row from before the phone’s own push', async () => {
+    const otherTrip = buildTrip({ title: 'Other' });
+    await second.api.pushItems([createItem('trips', otherTrip)]);
+    await editTrip(first, { title: 'Own' }, 2000);
+    await first.sync();
+
+    expect(await readTrip(first, otherTrip.id)).toMatchObject({ title: 'Other' });
+  });
+
+  test('stores its page before it reports that the next one failed', async () => {
+    await editTrip(first, { title: 'Remote' }, 2000);
+    await first.sync();
+    const page = await second.api.pullItems(second.cursor.lastSyncAt);
+    const pullItems = jest
+      .fn()
+      .mockResolvedValueOnce({ ...page, hasMore: true })
+      .mockRejectedValue(CONNECTION_ERROR);
+    await expect(second.sync({ api: { pullItems } })).rejects.toBe(CONNECTION_ERROR);
+
+    expect(second.cursor.lastSyncAt).toBe(page.lastSyncAt);
+  });
+
   test('ignores unknown tables and fields', async () => {
     const items = [
       createItem('tolls', buildTrip()),
@@ -234,17 +264,29 @@ describe('failures', () => {
     expect(await countQueueEntries(first.database)).toEqual({ pendingCount: 0, rejectedCount: 0 });
   });
 
-  test('text with half an emoji is repaired instead of rejected', async () => {
-    await editTrip(first, { title: 'Queued' }, 2000);
-    // sql.js re-encodes an unpaired surrogate, so it is added to the row as read.
-    const { executeQuery } = first.database;
-    const readRows = async (...parameters) =>
-      (await executeQuery(...parameters)).map(row =>
-        row.title ? { ...row, title: 'Go 🚗 \uD83D' } : row,
-      );
-    await first.sync({ database: { ...first.database, executeQuery: readRows } });
+  describe('text with half an emoji', () => {
+    async function syncInvalidText() {
+      await editTrip(first, { title: 'Queued' }, 2000);
+      // sql.js re-encodes an unpaired surrogate, so it is added to the row as read.
+      const { executeQuery } = first.database;
+      const readRows = async (...parameters) =>
+        (await executeQuery(...parameters)).map(row =>
+          row.title ? { ...row, title: 'Go 🚗 \uD83D' } : row,
+        );
+      await first.sync({ database: { ...first.database, executeQuery: readRows } });
+    }
 
-    expect(server.listRows(EMAIL)).toMatchObject([{ title: 'Go 🚗 ' }]);
+    test('is repaired instead of rejected', async () => {
+      await syncInvalidText();
+
+      expect(server.listRows(EMAIL)).toMatchObject([{ title: 'Go 🚗 ' }]);
+    });
+
+    test('is repaired on the phone too', async () => {
+      await syncInvalidText();
+
+      expect(await readTrip(first)).toMatchObject({ title: 'Go 🚗 ' });
+    });
   });
 
   test('a restored server gets back the rows it lost', async () => {

@@ -18,8 +18,6 @@ export const DEFAULT_BODY_LIMIT = '64kb';
 // 500 rows of 2,600 text characters, each a six-byte JSON escape, come to about 8 MB.
 export const SYNC_BODY_LIMIT = '10mb';
 
-export const PULL_PAGE_SIZE = 500;
-
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPTS = 5;
 

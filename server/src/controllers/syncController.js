@@ -7,7 +7,7 @@ export function createSyncController({ pool }) {
     },
 
     async pullChanges(request, response) {
-      response.json(await pullItems(pool, request.auth.accountId, request.query.since));
+      response.json(await pullItems(pool, request.auth.accountId, request.query));
     },
   };
 }

@@ -17,18 +17,27 @@ const UPSERT_ROWS_SQL = `
           ELSE stored.data
         END
     WHERE stored.data || excluded.data <> stored.data
+    RETURNING version, data
   )
-  SELECT FROM counter`;
+  SELECT epoch, base_version, NOT EXISTS (
+    SELECT FROM upserted WHERE data <> $2 -> (version - base_version - 1)::integer -> 'row'
+  ) AS is_stored_as_pushed
+  FROM counter, sync_epoch`;
 
 /**
  * Merges each strictly newer row into the stored one. A stale row that differs only gives the
  * stored row a new version, so that its sender pulls it. `items` holds each row at most once.
- * Returns whether the account exists.
+ * Returns `{epoch, baseVersion, isStoredAsPushed}`, if the account exists. The push takes one
+ * version per item, after `baseVersion`.
  */
 export async function upsertRows(database, accountId, items) {
   const itemsJson = JSON.stringify(items.map(({ table, rowId, row }) => ({ table, rowId, row })));
-  const { rowCount } = await database.query(UPSERT_ROWS_SQL, [accountId, itemsJson, items.length]);
-  return rowCount === 1;
+  const { rows } = await database.query(UPSERT_ROWS_SQL, [accountId, itemsJson, items.length]);
+  return rows.map(row => ({
+    epoch: row.epoch,
+    baseVersion: Number(row.base_version),
+    isStoredAsPushed: row.is_stored_as_pushed,
+  }))[0];
 }
 
 /** Returns `{epoch, accountId, version}` for the account's latest version, if the account exists. */

@@ -1,4 +1,3 @@
-import { PULL_PAGE_SIZE } from '../config/limits.js';
 import {
   findLatestPosition,
   listRowsAfterVersion,
@@ -37,24 +36,30 @@ export async function pushItems(pool, accountId, items) {
     }
   }
 
-  const hasAccount = await upsertRows(pool, accountId, selectNewestItems(validItems));
-  if (!hasAccount) {
+  const newestItems = selectNewestItems(validItems);
+  const result = await upsertRows(pool, accountId, newestItems);
+  if (!result) {
     throw createUnauthorizedError();
   }
-  return { rejectedItems };
+  const { epoch, baseVersion, isStoredAsPushed } = result;
+  const skippableRange = {
+    from: formatCursor({ epoch, accountId, version: baseVersion }),
+    to: formatCursor({ epoch, accountId, version: baseVersion + newestItems.length }),
+  };
+  return { rejectedItems, skippableRange: isStoredAsPushed ? skippableRange : null };
 }
 
-export async function pullItems(pool, accountId, cursor) {
+export async function pullItems(pool, accountId, { since, limit }) {
   const latestPosition = await findLatestPosition(pool, accountId);
   if (!latestPosition) {
     throw createUnauthorizedError();
   }
-  const version = cursor === undefined ? 0 : parseCursorVersion(cursor, latestPosition);
-  const rows = await listRowsAfterVersion(pool, { accountId, version, limit: PULL_PAGE_SIZE + 1 });
-  const pageRows = rows.slice(0, PULL_PAGE_SIZE);
+  const version = since === undefined ? 0 : parseCursorVersion(since, latestPosition);
+  const rows = await listRowsAfterVersion(pool, { accountId, version, limit: limit + 1 });
+  const pageRows = rows.slice(0, limit);
   return {
     items: pageRows.map(toPulledItem),
     lastSyncAt: formatCursor({ ...latestPosition, version: pageRows.at(-1)?.version ?? version }),
-    hasMore: rows.length > PULL_PAGE_SIZE,
+    hasMore: rows.length > limit,
   };
 }

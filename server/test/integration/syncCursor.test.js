@@ -87,6 +87,12 @@ describe('sync cursors', () => {
     await assertError(requestPage('1700000000000'), 400, 'invalid_cursor');
   });
 
+  for (const limit of [0, 501, 1.5, 'all']) {
+    it(`refuses a limit of ${limit}`, async () => {
+      await assertError(device.api.get('/sync/pull').query({ limit }), 400, 'invalid_request');
+    });
+  }
+
   it('refuses a cursor from before the epoch was rotated', async () => {
     const { lastSyncAt } = await device.pull();
 
@@ -122,7 +128,7 @@ describe('sync cursors', () => {
 
     const readRowCount = await runInTransaction(server.pool, async client => {
       const countBefore = await countReadRows(client);
-      await pullItems(client, device.account.id);
+      await pullItems(client, device.account.id, { limit: 500 });
       return (await countReadRows(client)) - countBefore;
     });
 

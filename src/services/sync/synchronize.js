@@ -1,29 +1,43 @@
 import { pushQueue } from './pushQueue';
+import waitForAll from './waitForAll';
 import { getDatabaseId } from '../../database/localRecords';
 import { applyPulledItems } from '../../database/syncedRecords';
 import { queueAllRecords } from '../../database/syncQueue';
 
 const UNUSABLE_CURSOR_CODES = ['stale_cursor', 'invalid_cursor'];
 
+function fetchPage({ api, batchSizer, signal }, since) {
+  return batchSizer.measureRequest(() =>
+    api.pullItems(since, { limit: batchSizer.getSize(), signal }),
+  );
+}
+
 /** The page commits before its cursor is saved, so a crash between the two only replays it. */
-async function pullPage({ api, database, signal, saveCursor, onChange }, cursor) {
-  const { items, lastSyncAt, hasMore } = await api.pullItems(cursor.lastSyncAt, { signal });
+async function storePage({ database, saveCursor, onChange }, scope, { items, lastSyncAt }) {
   if (await applyPulledItems(database, items)) {
     onChange();
   }
-  const nextCursor = { ...cursor, lastSyncAt };
-  await saveCursor(nextCursor);
-  return { cursor: nextCursor, itemCount: items.length, hasMore };
+  await saveCursor({ ...scope, lastSyncAt });
 }
 
-async function pushAndPull(context, cursor, initialPulledCount = 0) {
-  await pushQueue(context);
+/** The next page is in flight while the current one is stored. */
+async function pushAndPull(context, scope, since, initialPulledCount = 0) {
+  const { signal, onProgress } = context;
+  const cursor = await pushQueue(context, { ...scope, lastSyncAt: since });
+  if (signal.aborted) {
+    return;
+  }
   let completedCount = initialPulledCount;
-  let page = { cursor, hasMore: true };
-  while (page.hasMore && !context.signal.aborted) {
-    context.onProgress({ phase: 'pull', completedCount });
-    page = await pullPage(context, page.cursor);
-    completedCount += page.itemCount;
+  onProgress({ phase: 'pull', completedCount });
+  let page = await fetchPage(context, cursor.lastSyncAt);
+  while (page) {
+    const [nextPage] = await waitForAll([
+      page.hasMore && !signal.aborted ? fetchPage(context, page.lastSyncAt) : null,
+      storePage(context, scope, page),
+    ]);
+    completedCount += page.items.length;
+    onProgress({ phase: 'pull', completedCount });
+    page = nextPage;
   }
 }
 
@@ -33,8 +47,9 @@ async function pushAndPull(context, cursor, initialPulledCount = 0) {
  */
 async function exchangeAllRows(context, scope) {
   await queueAllRecords(context.database);
-  const firstPage = await pullPage(context, scope);
-  await pushAndPull(context, firstPage.cursor, firstPage.itemCount);
+  const firstPage = await fetchPage(context);
+  await storePage(context, scope, firstPage);
+  await pushAndPull(context, scope, firstPage.lastSyncAt, firstPage.items.length);
 }
 
 /**
@@ -42,6 +57,7 @@ async function exchangeAllRows(context, scope) {
  * continues from there. Calls must not overlap.
  *
  * @param {object} context Holds the `api` and `database` adapters, `accountId` and `signal`.
+ * @param {object} context.batchSizer A result of createBatchSizer, kept between calls.
  * @param {?{ accountId: string, databaseId: string, lastSyncAt: string }} context.cursor The last
  *   value passed to `context.saveCursor`. It is ignored for another account or database.
  * @param {Function} context.onProgress Receives `{ phase, completedCount, totalCount? }`.
@@ -55,7 +71,7 @@ export async function synchronize(context) {
     return;
   }
   try {
-    await pushAndPull(context, cursor);
+    await pushAndPull(context, scope, cursor.lastSyncAt);
   } catch (error) {
     if (!UNUSABLE_CURSOR_CODES.includes(error.code)) {
       throw error;
