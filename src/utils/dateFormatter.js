@@ -31,7 +31,9 @@ export function createDateFormatter({ locale }) {
     return instant => (isThisYear(instant) ? formatWithoutYear : formatWithYear)(instant);
   }
 
-  const formatTime = createFixedFormat({ hour: 'numeric', minute: '2-digit' });
+  const formatClock = createFixedFormat({ hour: 'numeric', minute: '2-digit' });
+  // A line never breaks before AM or PM.
+  const formatTime = instant => formatClock(instant).replace(/\s/g, '\u00A0');
   const formatDate = createRelativeFormat({ month: 'short', day: 'numeric' });
 
   /** Leaves out the date when it is that of `referenceInstant`. */

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import AppText from './AppText';
@@ -11,7 +11,11 @@ export default function Figure({ value, unit, variant = 'headlineMedium', color 
     <AppText variant={variant} color={color} style={styles.value}>
       {value}
       {unit && (
-        <AppText variant="labelMedium" color={color} style={{ lineHeight }}>
+        <AppText
+          variant="labelMedium"
+          color={color}
+          style={Platform.OS === 'android' && { lineHeight }}
+        >
           {` ${unit}`}
         </AppText>
       )}
