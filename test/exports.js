@@ -51,7 +51,7 @@ export function restoreText(database, text, { chunkLength, ...options } = {}) {
 }
 
 /** Returns the stored fields of every record, in id order, by table key. */
-export async function readAllRecords(database) {
+export async function readStoredRecords(database) {
   const entries = BACKUP_TABLE_KEYS.map(async key => [
     key,
     (await listStoredRecords(database, key, { pageSize: 100_000 })).records,

@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
+import { createOfflineApi, createTokenStorage } from '../../test/adapters';
 import { createTestDatabase } from '../../test/database';
-import { readAllRecords } from '../../test/exports';
+import { readStoredRecords } from '../../test/exports';
 import { buildOtherVehicle, buildTrip, buildVehicle } from '../../test/factories';
 import { createMemoryFiles } from '../../test/files';
 import backup from '../../test/fixtures/backupVersion1.json';
-import { pressControl, renderApp } from '../../test/renderApp';
+import { fillFields, pressControl, renderApp } from '../../test/renderApp';
+import { EMAIL } from '../../test/sync/devices';
+import { createFakeServer } from '../../test/sync/fakeServer';
 
 const otherVehicle = buildOtherVehicle();
 const records = {
@@ -37,6 +40,27 @@ async function chooseBackup(files, changes) {
   files.setPickedFile(JSON.stringify({ ...backup, ...changes }));
   await pressControl(/^Choose a backup/);
   await finishJob();
+}
+
+async function openSignedIn(title) {
+  const server = createFakeServer();
+  const tokenStorage = createTokenStorage();
+  const api = createOfflineApi(server.createApi(tokenStorage));
+  const adapters = await openFromMore('Sync is off', { api, tokenStorage });
+  await fillFields({ Email: EMAIL });
+  await pressControl('Email me a code');
+  await fillFields({ Code: server.readCode(EMAIL) });
+  await screen.findByRole('heading', { name: 'Up to date' });
+  await pressControl('Back');
+  await pressControl(new RegExp(`^${title}`));
+  return { ...adapters, server };
+}
+
+/** Ends on the confirmation. */
+async function startReplace(files) {
+  await chooseBackup(files);
+  await pressControl(/^Replace/, 'radio');
+  await pressControl('Restore');
 }
 
 test('an export holds only the chosen vehicles', async () => {
@@ -103,7 +127,7 @@ test('declining the confirmation restores nothing', async () => {
   await pressControl('Cancel');
   await finishJob();
 
-  expect((await readAllRecords(database)).trips).toHaveLength(2);
+  expect((await readStoredRecords(database)).trips).toHaveLength(2);
 });
 
 test.each([
@@ -135,4 +159,55 @@ test('Back is refused while a restore runs', async () => {
   expect(screen.getByText('Wait for the restore to finish.')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Restoring' })).toBeOnTheScreen();
   await finishJob();
+});
+
+test('a restore says so when it reaches its final batch', async () => {
+  const { database, files } = await openFromMore('Backup and restore');
+  await startReplace(files);
+  const { executeBatch } = database;
+  jest
+    .spyOn(database, 'executeBatch')
+    .mockImplementation(statements =>
+      statements.some(({ sql }) => sql.startsWith('INSERT INTO Trip'))
+        ? new Promise(() => {})
+        : executeBatch(statements),
+    );
+
+  await pressControl('Replace');
+  await finishJob();
+
+  expect(screen.getByText(/^Last step/)).toBeOnTheScreen();
+});
+
+describe('while signed in', () => {
+  test('a replace warns that every device changes', async () => {
+    await startReplace((await openSignedIn('Backup and restore')).files);
+
+    expect(screen.getByText(/deleted on every device of your account/)).toBeOnTheScreen();
+  });
+
+  test('a replace leaves the account with only the backup’s trips', async () => {
+    const { files, server } = await openSignedIn('Backup and restore');
+    await startReplace(files);
+
+    await pressControl('Replace');
+    await finishJob();
+
+    const liveTrips = server.listRows(EMAIL).filter(row => row.status && row.deletedAt === null);
+    expect(liveTrips.map(({ id }) => id).sort()).toEqual([backup.trips[0].id, backup.trips[2].id]);
+  });
+
+  test('an export writes its file before sync runs again', async () => {
+    const { api, connectivity } = await openSignedIn('Export');
+    await screen.findByLabelText('In this export');
+    const pullItems = jest.spyOn(api, 'pullItems');
+    await pressControl(/JSON/, 'radio');
+    await pressControl('Save file');
+
+    await act(async () => connectivity.setOnline(false));
+    await act(async () => connectivity.setOnline(true));
+
+    expect(pullItems).not.toHaveBeenCalled();
+    await finishJob();
+  });
 });

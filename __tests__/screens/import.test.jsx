@@ -41,6 +41,14 @@ test('invalid UTF-8 on iOS says how to save the file', async () => {
   expect(await screen.findByText(/save it as “CSV UTF-8”\.$/)).toBeVisible();
 });
 
+test('a file over the size limit says what to do', async () => {
+  await chooseFile('', {
+    files: { pickFile: async () => ({ name: 'wattmile-trips.csv', size: 39_000_000 }) },
+  });
+
+  expect(await screen.findByText(/30 MB.*Export fewer dates.*Backup and restore/)).toBeVisible();
+});
+
 test('switching to trips names the columns that are missing', async () => {
   await chooseFile(PLAIN_TEXT);
   await pressControl('Trips', 'radio');

@@ -40,7 +40,7 @@ function getOrderColumn(table) {
   return 'startAt' in table.fields ? 'startAt' : 'id';
 }
 
-/** Indexes the staged rows in the order of their insertion, which saves a sort that copies them all. */
+/** Indexes the staged rows in insertion order, which saves a sort that copies them all. */
 export function indexStagedRecords(database) {
   return database.executeBatch(
     INSERT_ORDER.map(table => {

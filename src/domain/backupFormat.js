@@ -1,4 +1,5 @@
 import AppError from './AppError';
+import { BYTES_PER_MEGABYTE } from './fileJobs';
 import { RECORD_FIELDS } from './recordFields';
 import { createFieldValidator, validateRecord } from './recordValidation';
 import { THEME_PREFERENCES } from './settings';
@@ -9,7 +10,6 @@ export const EXPORT_FORMAT = 'wattmile-export';
 export const BACKUP_SCHEMA_VERSION = 1;
 export const BACKUP_TABLE_KEYS = Object.keys(RECORD_FIELDS);
 
-export const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_BACKUP_RECORD_COUNT = 250_000;
 export const MAX_BACKUP_BYTES = 160 * BYTES_PER_MEGABYTE;
 // A picked file is held in native memory. The factor admits the largest backup after indenting.

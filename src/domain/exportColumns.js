@@ -11,7 +11,7 @@ import {
 /**
  * A column of an exported table. `field` names the input that the importer reads from it: a
  * record's field, `vehicleName` or `networkName`. A column without `field` is computed, and the
- * importer ignores it. `distanceUnit` marks an input that is written in that unit, not in miles.
+ * importer ignores it.
  *
  * CSV spells each `type` as follows, and null as an empty cell:
  * - `number`, `money`: a decimal point and no grouping.
@@ -22,7 +22,7 @@ import {
  * - `text`: as `escapeFormula` returns it. `unescapeFormula` undoes that.
  *
  * @typedef {{ header: string, type: string, getValue: Function, field?: string,
- *   distanceUnit?: string, fractionDigits?: number, shownDigits?: number }} Column
+ *   fractionDigits?: number, shownDigits?: number }} Column
  */
 
 // Leading apostrophes are part of the pattern, so that text that already has one survives.
@@ -59,7 +59,6 @@ function convertOptional(convert, value, unit) {
 export function defineOdometerColumn(name, field, unit) {
   return {
     ...defineFieldColumn(`${name} (${unit})`, 'number', field),
-    distanceUnit: unit,
     shownDigits: 1,
     getValue: record => convertOptional(convertFromMiles, record[field], unit),
   };

@@ -1,10 +1,10 @@
 import { getErrorMessage } from './errorMessages';
 import {
-  BYTES_PER_MEGABYTE,
   MAX_BACKUP_BYTES,
   MAX_BACKUP_RECORD_COUNT,
   MAX_RESTORE_BYTES,
 } from '../domain/backupFormat';
+import { BYTES_PER_MEGABYTE } from '../domain/fileJobs';
 
 const RECORD_NAMES = {
   vehicles: 'vehicle',
@@ -22,7 +22,7 @@ const RESTORE_MESSAGES = {
   FILE_NOT_UTF8: FOREIGN_MESSAGE,
   BACKUP_IS_EXPORT: 'This is an export, not a backup. Look for a file named “wattmile-backup”.',
   BACKUP_TOO_NEW: 'This backup is from a newer Wattmile. Update the app, then try again.',
-  BACKUP_MALFORMED: 'This backup is damaged: its text is no longer valid JSON. Try another copy.',
+  BACKUP_MALFORMED: 'This backup is damaged: part of it can’t be read. Try another copy.',
   FILE_TOO_LARGE: `This file is over ${MAX_RESTORE_BYTES / BYTES_PER_MEGABYTE} MB, which is larger than any Wattmile backup.`,
 };
 
@@ -63,7 +63,7 @@ export function getRestoreConfirmation(mode, isSignedIn) {
   return {
     title: isSignedIn ? 'Replace on every device?' : 'Replace everything?',
     message: isSignedIn
-      ? 'You’re signed in, so this changes every device on your account. Whatever isn’t in the backup is deleted on all of them. This can’t be undone.'
+      ? 'Records on this phone that aren’t in the backup are deleted on every device of your account. Any that haven’t synced to this phone yet stay. This can’t be undone.'
       : 'This phone will hold only the backup’s records and settings. Anything else is deleted. This can’t be undone.',
     confirmLabel: 'Replace',
     isDestructive: true,

@@ -46,7 +46,7 @@ export function describeLimits({ formatNumber }) {
 }
 
 export function describeImportError(error, formatter) {
-  const tooLargeMessage = `This file is too large. The limit is ${describeLimits(formatter)}. Split it, and import each part.`;
+  const tooLargeMessage = `This file is over the limit of ${describeLimits(formatter)}. Export fewer dates at a time, or split the file. To move all of Wattmile to this phone, use Backup and restore.`;
   return getErrorMessage(error, {
     FILE_IS_WORKBOOK: 'This is a workbook, not a CSV file. Open it, and save it as “CSV UTF-8”.',
     FILE_NOT_CSV: 'This isn’t a CSV file. For a Wattmile backup, use Backup and restore.',

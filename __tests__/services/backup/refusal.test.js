@@ -1,6 +1,11 @@
 import { inspectBackup } from '../../../src/services/backup/readBackup';
 import { createTestDatabase } from '../../../test/database';
-import { createBackupText, exportFile, readAllRecords, restoreText } from '../../../test/exports';
+import {
+  createBackupText,
+  exportFile,
+  readStoredRecords,
+  restoreText,
+} from '../../../test/exports';
 import { buildTrip, buildVehicle } from '../../../test/factories';
 import { buildPickedFile } from '../../../test/files';
 
@@ -44,11 +49,11 @@ test.each([
   ],
   ['an unknown unit', 'BACKUP_INVALID', () => backupText.replace('"mi"', '"furlong"')],
 ])('a replace from %s fails with %s and changes nothing', async (_, code, getText) => {
-  const expectedRecords = await readAllRecords(database);
+  const expectedRecords = await readStoredRecords(database);
 
   await expect(restoreText(database, await getText())).rejects.toMatchObject({ code });
 
-  expect(await readAllRecords(database)).toEqual(expectedRecords);
+  expect(await readStoredRecords(database)).toEqual(expectedRecords);
 });
 
 test('a backup that is cut at any point is reported as truncated', async () => {

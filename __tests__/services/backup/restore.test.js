@@ -2,7 +2,7 @@ import { getDatabaseId } from '../../../src/database/localRecords';
 import { listNetworks } from '../../../src/database/networks';
 import { getTrip } from '../../../src/database/trips';
 import { createTestDatabase, listQueueEntries } from '../../../test/database';
-import { createBackupText, readAllRecords, restoreText } from '../../../test/exports';
+import { createBackupText, readStoredRecords, restoreText } from '../../../test/exports';
 import { buildStop, buildTrip } from '../../../test/factories';
 
 const MERGE = { mode: 'merge' };
@@ -17,7 +17,7 @@ async function restoreOver(stored, backedUp, options) {
 }
 
 async function listTrips(database) {
-  return (await readAllRecords(database)).trips;
+  return (await readStoredRecords(database)).trips;
 }
 
 const trip = buildTrip({ title: 'Stored', updatedAt: 2000 });
@@ -141,7 +141,7 @@ test.each([
   const backedUp = { trips: [buildTrip()], chargingStops: [buildStop()] };
   const text = await createBackupText(await createTestDatabase(backedUp));
   const database = await createTestDatabase({ trips: [trip], chargingStops: [buildStop()] });
-  const expectedRecords = await readAllRecords(database);
+  const expectedRecords = await readStoredRecords(database);
   await database.executeBatch([
     {
       sql: "CREATE TRIGGER Fail BEFORE INSERT ON Trip BEGIN SELECT RAISE(ABORT, 'disk full'); END",
@@ -150,7 +150,7 @@ test.each([
 
   await expect(restoreText(database, text, options)).rejects.toBeDefined();
 
-  expect(await readAllRecords(database)).toEqual(expectedRecords);
+  expect(await readStoredRecords(database)).toEqual(expectedRecords);
   expect(await listQueueEntries(database)).toEqual([]);
   expect(await database.executeQuery('SELECT mode FROM WriteMode')).toEqual([{ mode: 'local' }]);
 });

@@ -8,7 +8,7 @@ import { SETTINGS_FIELDS } from '../../../src/domain/backupFormat';
 import { RECORD_FIELDS } from '../../../src/domain/recordFields';
 import { createDefaultSettings } from '../../../src/domain/settings';
 import { createTestDatabase } from '../../../test/database';
-import { createBackupText, readAllRecords, restoreText } from '../../../test/exports';
+import { createBackupText, readStoredRecords, restoreText } from '../../../test/exports';
 import { buildStop, buildTrip, buildVehicle } from '../../../test/factories';
 
 const FIXTURE_TEXT = fs.readFileSync(
@@ -54,7 +54,7 @@ test('a backup and a replace give identical records', async () => {
 
       await restoreText(target, await createBackupText(source), { chunkLength });
 
-      expect(await readAllRecords(target)).toEqual(await readAllRecords(source));
+      expect(await readStoredRecords(target)).toEqual(await readStoredRecords(source));
     }),
     { seed: 20240501, numRuns: 25 },
   );
@@ -68,7 +68,7 @@ test('a backup of several pages restores whole', async () => {
 
   await restoreText(target, await createBackupText(source));
 
-  expect((await readAllRecords(target)).trips).toEqual((await readAllRecords(source)).trips);
+  expect((await readStoredRecords(target)).trips).toEqual((await readStoredRecords(source)).trips);
 });
 
 test('restored trips have their derived fields', async () => {
@@ -137,7 +137,7 @@ test.each([
 
   const { settings } = await restoreText(database, resave(FIXTURE_TEXT), { chunkLength: 500 });
 
-  expect({ ...(await readAllRecords(database)), settings }).toEqual({
+  expect({ ...(await readStoredRecords(database)), settings }).toEqual({
     ...backup,
     format: undefined,
     schemaVersion: undefined,

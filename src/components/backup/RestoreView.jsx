@@ -61,7 +61,7 @@ export default function RestoreView({ backup, hasRecords, onClose }) {
           <Notice tone="warning" message="You’re signed in, so this changes all your devices." />
         )}
       </ScrollContent>
-      <JobFooter job={job} isCancelable={false} describeError={describeRestoreError}>
+      <JobFooter job={job} isStaged isCancelable={false} describeError={describeRestoreError}>
         <AppButton
           label="Restore"
           icon="backup-restore"

@@ -7,8 +7,8 @@ import JobFooter from '../export/JobFooter';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
 
-/** The frame of each step. The progress or failure of `job` shows where the `actions` are. */
-export default function ImportStep({ title, job, isCancelable, actions, children }) {
+/** The frame of each step. `footerProps` go to the JobFooter that holds the `actions`. */
+export default function ImportStep({ title, actions, children, ...footerProps }) {
   const insets = useSafeAreaInsets();
   const formatter = useFormatter();
 
@@ -21,11 +21,7 @@ export default function ImportStep({ title, job, isCancelable, actions, children
         style={styles.body}
       >
         {children}
-        <JobFooter
-          job={job}
-          isCancelable={isCancelable}
-          describeError={error => describeImportError(error, formatter)}
-        >
+        <JobFooter {...footerProps} describeError={error => describeImportError(error, formatter)}>
           {actions}
         </JobFooter>
       </KeyboardAvoidingView>

@@ -1,6 +1,5 @@
 import useFormatter from '../../hooks/useFormatter';
 import { getKindOption, joinItems } from '../../utils/importText';
-import { joinDetails } from '../../utils/text';
 import Card from '../common/Card';
 import FigureRow from '../common/FigureRow';
 import SecondaryText from '../common/SecondaryText';
@@ -40,13 +39,13 @@ export default function ImportTotalsCard({ plan }) {
 
   return (
     <Card>
-      <SecondaryText>
-        {joinDetails(
-          [...dates].join(' – '),
-          missingCostCount > 0 && `${formatter.formatNumber(missingCostCount)} without a cost`,
-        )}
-      </SecondaryText>
+      <SecondaryText>{[...dates].join(' – ')}</SecondaryText>
       <FigureRow figures={listFigures(plan, formatter)} />
+      {missingCostCount > 0 && (
+        <SecondaryText>
+          {formatter.formatCount(missingCostCount, 'charge')} without a cost
+        </SecondaryText>
+      )}
       {renderNewRecords('vehicle', plan.newVehicles)}
       {renderNewRecords('network', plan.newNetworks)}
     </Card>

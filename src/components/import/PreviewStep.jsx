@@ -5,7 +5,6 @@ import ImportStep from './ImportStep';
 import PreviewSummary from './PreviewSummary';
 import { SPACING } from '../../config/theme';
 import useFormatter from '../../hooks/useFormatter';
-import { STAGING_FRACTION } from '../../services/import/writeImport';
 import { describeRecordCount, describeRowProblem } from '../../utils/importText';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
@@ -40,12 +39,7 @@ export default function PreviewStep({ flow }) {
     );
 
   return (
-    <ImportStep
-      title="Preview"
-      job={job}
-      isCancelable={job.progress?.fraction < STAGING_FRACTION}
-      actions={actions}
-    >
+    <ImportStep title="Preview" job={job} isStaged actions={actions}>
       <FlashList
         data={plan.problems}
         keyExtractor={problem => String(problem.lineNumber)}

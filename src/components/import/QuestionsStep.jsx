@@ -37,7 +37,7 @@ export default function QuestionsStep({ flow }) {
     <FormProvider {...answersForm}>
       <ImportStep title="A few details" job={job} actions={actions}>
         <ScrollContent>
-          <AppText color="onSurfaceVariant">Your file leaves these open.</AppText>
+          <AppText color="onSurfaceVariant">Add what your file doesn’t say.</AppText>
           {questions.dateColumn && (
             <SelectField
               name="dateOrder"
@@ -63,7 +63,7 @@ export default function QuestionsStep({ flow }) {
             <SelectField
               name="networkId"
               label="Network"
-              hint="For charges that name none."
+              hint="For charges with no network in the file."
               options={getNetworkOptions(networks)}
             />
           )}

@@ -7,9 +7,8 @@ import {
 } from '../../database/backup';
 import { runWithStagingTables, stageRecords } from '../../database/staging';
 import { TABLES } from '../../database/tables';
-
-// The rest of the progress is the final batch, which cannot report any.
-const STAGING_FRACTION = 0.85;
+import { STAGING_FRACTION } from '../../domain/fileJobs';
+import yieldToInterface from '../../utils/yieldToInterface';
 
 /**
  * Restores the picked `file` in one atomic batch. `mode` is 'merge' or 'replace'. Returns the
@@ -22,6 +21,9 @@ export function restoreBackup(database, { file, mode, isSignedIn, onProgress }) 
         records.length > 0 && stageRecords(database, TABLES[tableKey], records),
       onProgress: fraction => onProgress(fraction * STAGING_FRACTION),
     });
+    // The reader counts characters against a size in bytes, so it can end short of 1.
+    onProgress(STAGING_FRACTION);
+    await yieldToInterface();
     await indexStagedRecords(database);
     if (mode === 'merge') {
       return { settings, hasChanges: (await mergeStagedRecords(database)) > 0 };

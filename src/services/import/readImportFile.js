@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import AppError from '../../domain/AppError';
+import { BYTES_PER_MEGABYTE } from '../../domain/fileJobs';
 import { findCsvLayout, isRecordRow } from '../../domain/import/csvLayout';
 import yieldToInterface from '../../utils/yieldToInterface';
 
@@ -23,7 +24,7 @@ function assertFileIsReadable({ name, size }) {
   if (OTHER_FORMAT_NAME.test(name)) {
     throw new AppError('FILE_NOT_CSV', 'The file name has the extension of another format');
   }
-  if (size > MAX_FILE_MEGABYTES * 1_000_000) {
+  if (size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new AppError('FILE_TOO_LARGE', `size ${size} exceeds ${MAX_FILE_MEGABYTES} MB`);
   }
 }

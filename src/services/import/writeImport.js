@@ -2,9 +2,7 @@ import processInChunks from './processInChunks';
 import { insertStagedRecords, listStoredStagedIds } from '../../database/importedRecords';
 import { runWithStagingTables, stageRecords } from '../../database/staging';
 import { TABLES } from '../../database/tables';
-
-// The rest of the progress is the final batch, which can neither report any nor be canceled.
-export const STAGING_FRACTION = 0.8;
+import { STAGING_FRACTION } from '../../domain/fileJobs';
 
 /**
  * Writes the result of `planImport` in one atomic batch. Returns the ids of the added records by
