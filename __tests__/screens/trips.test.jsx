@@ -112,6 +112,12 @@ describe('ending a trip', () => {
     expect(await screen.findByText('$6.00')).toBeVisible();
   });
 
+  test('uses the last trip’s price without a default', async () => {
+    await endTrip({}, { records: { trips: [trip, buildTrip({ homeEnergyPrice: 0.3 })] } });
+
+    expect(await screen.findByText('$9.00')).toBeVisible();
+  });
+
   test('says that the total is incomplete without a price', async () => {
     await endTrip();
 

@@ -1,4 +1,15 @@
-import { captureScreen, expect, openApp, openTab, pressButton, setNetwork, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  fillFields,
+  openApp,
+  openTab,
+  pressButton,
+  reloadApp,
+  setNetwork,
+  startTrip,
+  test,
+} from '../support';
 
 test('first run and the first vehicle', async ({ page }) => {
   await openApp(page, { data: 'empty' });
@@ -119,5 +130,82 @@ test.describe('a database that cannot be opened', () => {
     await openApp(page, { data: 'corrupt' });
     await expect(page.getByText('Couldn’t open your logbook')).toBeVisible();
     await captureScreen(page, 'database-error');
+  });
+});
+
+test('an active trip with a stop, then discarded', async ({ page }) => {
+  await openApp(page, { data: 'single' });
+  await startTrip(page, { odometer: '1150', batteryPct: '90' });
+  await pressButton(page, 'Add stop');
+  await fillFields(page, {
+    Energy: '38.2',
+    Cost: '18.34',
+    'Start battery': '29',
+    'End battery': '77',
+    'Odometer (optional)': '1316',
+  });
+  await pressButton(page, 'Save stop');
+  await expect(page.getByText('To last stop')).toBeVisible();
+  await captureScreen(page, 'trip-active');
+  await pressButton(page, /^Options for/);
+  await pressButton(page, 'Discard trip');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'trip-discarded');
+});
+
+test('archiving a vehicle that cannot be deleted', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Vehicles');
+  await pressButton(page, 'Options for Work Bolt');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'vehicle-archive-offer');
+  await pressButton(page, 'Archive');
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'vehicles-archived');
+});
+
+test('an empty list', async ({ page }) => {
+  await openApp(page, { data: 'empty' });
+  await openTab(page, 'Charging');
+  await expect(page.getByText('No charges yet')).toBeVisible();
+  await captureScreen(page, 'charging-empty');
+});
+
+test('a list that is loading', async ({ page }) => {
+  await openApp(page, { data: 'single' });
+  await expect(page.getByText('Recent trips')).toBeVisible();
+  await page.evaluate(() => {
+    window.preview.adapters.database.executeQuery = () => new Promise(() => {});
+  });
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'all-trips-loading');
+});
+
+test.describe('a list that cannot be read', () => {
+  test.use({ expectedError: /no such table/ });
+
+  test('offers Retry', async ({ page }) => {
+    await openApp(page, { data: 'single' });
+    await expect(page.getByText('Recent trips')).toBeVisible();
+    await page.evaluate(() =>
+      window.preview.adapters.database.executeBatch([{ sql: 'DROP TABLE Trip' }]),
+    );
+    await pressButton(page, 'See all');
+    await expect(page.getByText('Couldn’t load this').last()).toBeVisible();
+    await captureScreen(page, 'all-trips-error');
+  });
+});
+
+test.describe('a screen that throws', () => {
+  test.use({ expectedError: /icon/ });
+
+  test('is replaced by an explanation', async ({ page }) => {
+    await openApp(page, { data: 'single' });
+    await page.evaluate(() =>
+      window.preview.adapters.database.executeBatch([{ sql: "UPDATE Trip SET purpose = 'x'" }]),
+    );
+    await reloadApp(page);
+    await expect(page.getByText('Something went wrong')).toBeVisible();
+    await captureScreen(page, 'crash');
   });
 });

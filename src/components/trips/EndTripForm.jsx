@@ -7,7 +7,7 @@ import { tripEndSchema } from '../../domain/tripSchemas';
 import useSaveForm from '../../hooks/useSaveForm';
 import useSettings from '../../hooks/useSettings';
 import { updateSettings } from '../../store/settingsSlice';
-import { useUpdateTripMutation } from '../../store/tripEndpoints';
+import { useListRecentTripsQuery, useUpdateTripMutation } from '../../store/tripEndpoints';
 import DateTimeField from '../form/DateTimeField';
 import FormScreen from '../form/FormScreen';
 import MoreDetails from '../form/MoreDetails';
@@ -29,7 +29,12 @@ export default function EndTripForm({ trip }) {
   const dispatch = useDispatch();
   const { currency, defaultPrice } = useSettings();
   const [updateTrip] = useUpdateTripMutation();
+  const { data: recentTrips = [] } = useListRecentTripsQuery();
   const hasSettingsCurrency = trip.currency === currency;
+  // Settings do not sync, so a second phone can have trips but no default price.
+  const lastPrice = recentTrips.find(
+    ({ currency: code }) => code === trip.currency,
+  )?.homeEnergyPrice;
 
   async function endTrip({ endAt, homeEnergyPrice }, changes) {
     await updateTrip({
@@ -51,7 +56,7 @@ export default function EndTripForm({ trip }) {
     defaultValues: {
       ...trip,
       endAt: Date.now(),
-      homeEnergyPrice: trip.homeEnergyPrice ?? (hasSettingsCurrency ? defaultPrice : null),
+      homeEnergyPrice: (hasSettingsCurrency ? defaultPrice : null) ?? lastPrice ?? null,
     },
     onSave: endTrip,
   });
