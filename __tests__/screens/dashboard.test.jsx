@@ -1,12 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildOtherVehicle, buildStop, buildTrip, buildVehicle } from '../../test/factories';
 import { fillFields, pressControl, renderApp } from '../../test/renderApp';
 
-const DAY_MS = 86_400_000;
-
 function getDaysAgo(dayCount) {
-  return Date.now() - dayCount * DAY_MS;
+  return Date.now() - dayCount * millisecondsInDay;
 }
 
 async function openDashboard(records, settings) {
@@ -60,19 +59,35 @@ test('charts one currency at a time', async () => {
   expect(screen.getByRole('img', { name: /^Spent on charging: €20.00/ })).toBeVisible();
 });
 
-test('a touch on a chart shows the nearest value', async () => {
-  await openDashboard({
-    trips: [
-      buildTrip({ startAt: getDaysAgo(80), endOdometer: 1120 }),
-      buildTrip({ startAt: getDaysAgo(1) }),
-    ],
-  });
-  const chart = await screen.findByRole('img', { name: /^Efficiency by week/ });
-  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
-  const touchArea = chart.findAll(node => node.props.onResponderMove).at(-1);
-  await act(async () => fireEvent(touchArea, 'responderGrant', { nativeEvent: { locationX: 5 } }));
+describe('a chart of two trips', () => {
+  async function touchFirstPoint() {
+    await openDashboard({
+      trips: [
+        buildTrip({ startAt: getDaysAgo(80), endOdometer: 1120 }),
+        buildTrip({ startAt: getDaysAgo(1) }),
+      ],
+    });
+    const chart = await screen.findByRole('img', { name: /^Efficiency by week/ });
+    await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+    const touchArea = chart.findAll(node => node.props.onResponderMove).at(-1);
+    const nativeEvent = { locationX: 5, pageX: 70 };
+    await act(async () => fireEvent(touchArea, 'responderGrant', { nativeEvent }));
+    return touchArea;
+  }
 
-  expect(screen.getByText(/: 4\.0 mi\/kWh$/)).toBeVisible();
+  test('shows the value nearest to a touch', async () => {
+    await touchFirstPoint();
+
+    expect(screen.getByText(/: 4\.0 mi\/kWh$/)).toBeVisible();
+  });
+
+  test('follows a finger that slides onto another view', async () => {
+    const touchArea = await touchFirstPoint();
+    const nativeEvent = { locationX: 2, pageX: 340 };
+    await act(async () => fireEvent(touchArea, 'responderMove', { nativeEvent }));
+
+    expect(screen.getByText(/: 5\.0 mi\/kWh$/)).toBeVisible();
+  });
 });
 
 test('sorts the vehicles by the chosen figure', async () => {
@@ -90,6 +105,41 @@ test('sorts the vehicles by the chosen figure', async () => {
 
   const names = (await findCard('Vehicles compared')).getAllByText(/Ioniq|Leaf/);
   expect(names[0]).toHaveTextContent('Red Leaf');
+});
+
+describe('six vehicles, of which the last is the least efficient', () => {
+  async function showWorstFirst() {
+    const vehicles = [1, 2, 3, 4, 5, 6].map(number =>
+      buildOtherVehicle({ id: `vehicle-${number}`, name: `Van ${number}` }),
+    );
+    const trips = vehicles.map(({ id }, index) =>
+      buildTrip({
+        vehicleId: id,
+        startAt: getDaysAgo(index < 2 ? 1 : 60),
+        endOdometer: 1150 - index,
+      }),
+    );
+    await openDashboard({ vehicles, trips });
+    await pressControl('Best first');
+  }
+
+  async function findFirstName() {
+    return (await findCard('Vehicles compared')).getAllByText(/^Van/)[0];
+  }
+
+  test('can be sorted worst first', async () => {
+    await showWorstFirst();
+
+    expect(await findFirstName()).toHaveTextContent('Van 6');
+  });
+
+  test('return to best first in a range with too few of them for the order button', async () => {
+    await showWorstFirst();
+    await pressControl('30 d', 'radio');
+    await screen.findByText('299 mi');
+
+    expect(await findFirstName()).toHaveTextContent('Van 1');
+  });
 });
 
 describe('savings against gasoline', () => {

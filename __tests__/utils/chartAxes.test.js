@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import { chooseInterval, listBuckets } from '../../src/domain/buckets';
 import { getRecentPeriod } from '../../src/domain/periods';
-import { createValueAxis, estimateLabelWidth, listTimeLabels } from '../../src/utils/chartAxes';
+import {
+  createValueAxis,
+  describeBucket,
+  estimateLabelWidth,
+  listTimeLabels,
+} from '../../src/utils/chartAxes';
 import { createDateFormatter } from '../../src/utils/dateFormatter';
 import { parseLocalTime } from '../../test/factories';
 
@@ -18,6 +23,12 @@ test.each([
   [[0], true, [0, 0.5, 1]],
 ])('the axis of %j has round ticks', (values, shouldIncludeZero, expected) => {
   expect(createValueAxis(values, { shouldIncludeZero }).ticks).toEqual(expected);
+});
+
+test('a week of a past year names its year once', () => {
+  const week = { from: parseLocalTime('2020-11-16T00:00'), to: parseLocalTime('2020-11-23T00:00') };
+
+  expect(describeBucket(week, 'week', formatter)).toBe('Nov 16 – Nov 22, 2020');
 });
 
 test('time labels exist and never collide, for any period and width', () => {

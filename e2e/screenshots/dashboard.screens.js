@@ -1,10 +1,26 @@
-import { captureScreen, expect, fillFields, openApp, openTab, pressButton, test } from '../support';
+import {
+  addVehicle,
+  captureScreen,
+  expect,
+  fillFields,
+  openApp,
+  openTab,
+  pickDateTime,
+  pressButton,
+  test,
+} from '../support';
 
 const FULL_HEIGHT = { isTall: true, maxHeight: 4400 };
 
 async function openDashboard(page, parameters) {
   await openApp(page, parameters);
   await openTab(page, 'Dashboard');
+}
+
+async function openEmptyChargingTab(page) {
+  await openDashboard(page, { data: 'empty' });
+  await addVehicle(page, 'Blue Ioniq');
+  await openTab(page, 'Charging');
 }
 
 async function chooseRange(page, name) {
@@ -53,12 +69,19 @@ test('dashboard without records', async ({ page }) => {
   await captureScreen(page, 'dashboard-empty');
 });
 
+test('dashboard with only older records', async ({ page }) => {
+  await openEmptyChargingTab(page);
+  await pressButton(page, 'Log charge');
+  await fillFields(page, { Energy: '20' });
+  await pickDateTime(page, 'Started', '2024-05-10T22:00');
+  await pressButton(page, 'Save stop');
+  await openTab(page, 'Dashboard');
+  await expect(page.getByText('Nothing logged in this period')).toBeVisible();
+  await captureScreen(page, 'dashboard-empty-period');
+});
+
 test('dashboard with only a credited charge', async ({ page }) => {
-  await openDashboard(page, { data: 'empty' });
-  await pressButton(page, 'Add vehicle');
-  await fillFields(page, { 'Battery size': '75' });
-  await pressButton(page, 'Save vehicle');
-  await openTab(page, 'Charging');
+  await openEmptyChargingTab(page);
   await pressButton(page, 'Log charge');
   await fillFields(page, { Energy: '20', Cost: '-1.38' });
   await pressButton(page, 'Save stop');

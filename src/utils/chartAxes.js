@@ -82,7 +82,8 @@ export function describeBucket(bucket, interval, formatter) {
     return formatter.formatDate(bucket.from);
   }
   if (interval === 'week' || !isWholeBucket(bucket, interval)) {
-    return formatter.formatPeriod(bucket);
+    // Only the last day shows its year, so the text fits on one line and the chart stays in place.
+    return `${formatter.formatDayMonth(bucket.from)} – ${formatter.formatDate(bucket.to - 1)}`;
   }
   const lastMonth = formatter.formatMonthYear(bucket.to - 1);
   return interval === 'month'

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -34,6 +35,7 @@ export default function SeriesPlot({
 }) {
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const plotPageX = useRef(0);
   const values = series.buckets.map(bucket => bucket.value);
   const { ticks, step, digitCount } = createValueAxis(
     values.filter(value => value !== null),
@@ -76,8 +78,14 @@ export default function SeriesPlot({
     disableScroll: true,
   };
 
-  function touchSlot({ nativeEvent }) {
-    onTouchSlot(nativeEvent.locationX / slotWidth - 0.5);
+  function moveTouch({ nativeEvent }) {
+    onTouchSlot((nativeEvent.pageX - plotPageX.current) / slotWidth - 0.5);
+  }
+
+  // During a move, Android measures `locationX` from whichever view is under the finger.
+  function startTouch({ nativeEvent }) {
+    plotPageX.current = nativeEvent.pageX - nativeEvent.locationX;
+    moveTouch({ nativeEvent });
   }
 
   const cursorStyle = {
@@ -107,8 +115,8 @@ export default function SeriesPlot({
       <View
         style={[StyleSheet.absoluteFill, { left: tickWidth }]}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={touchSlot}
-        onResponderMove={touchSlot}
+        onResponderGrant={startTouch}
+        onResponderMove={moveTouch}
       />
     </>
   );

@@ -18,7 +18,7 @@ import Notice from '../common/Notice';
 
 function describePreviousPeriod({ from, to }) {
   const dayCount = differenceInCalendarDays(to, from);
-  return dayCount === DAYS_IN_YEAR ? 'prior year' : `prior ${dayCount} d`;
+  return dayCount === DAYS_IN_YEAR ? 'prior year' : `prior\u00A0${dayCount}\u00A0d`;
 }
 
 /** The cards for which `dashboard` has records. */

@@ -25,6 +25,7 @@ export default function VehicleComparisonCard({ trips: { totals, vehicles }, eff
   const currency = totals.costs[0].currency;
   const metrics = listComparisonMetrics({ currency, efficiencyUnit }, formatter);
   const metric = metrics[metricIndex];
+  const hasOrderButton = vehicles.length > COLLAPSED_COUNT;
   const orderLabels = metric.orderLabels ?? DEFAULT_ORDER_LABELS;
 
   function renderVehicle({ vehicleTotals, fraction }) {
@@ -58,7 +59,7 @@ export default function VehicleComparisonCard({ trips: { totals, vehicles }, eff
         />
       }
     >
-      {vehicles.length > COLLAPSED_COUNT && (
+      {hasOrderButton && (
         <TextButton
           label={isAscending ? orderLabels.ascending : orderLabels.descending}
           icon="swap-vertical"
@@ -67,7 +68,7 @@ export default function VehicleComparisonCard({ trips: { totals, vehicles }, eff
         />
       )}
       <ExpandableList
-        items={rankVehicles(vehicles, metric, isAscending)}
+        items={rankVehicles(vehicles, metric, hasOrderButton && isAscending)}
         collapsedCount={COLLAPSED_COUNT}
         pluralName="vehicles"
         renderItem={renderVehicle}

@@ -79,7 +79,11 @@ export default function DashboardScreen({ navigation }) {
     <Screen>
       <TabHeader title="Dashboard">
         <VehicleFilterChip value={vehicleId} onChange={setChosenVehicleId} />
-        {query.data && !isNarrow && <IconAction {...exportAction} label="Export" />}
+        {query.data && !isNarrow ? (
+          <IconAction {...exportAction} label="Export" />
+        ) : (
+          <View style={styles.headerMargin} />
+        )}
       </TabHeader>
       <ScrollContent>
         {query.data !== null && (
@@ -97,6 +101,7 @@ export default function DashboardScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  headerMargin: { width: 12 },
   cards: { gap: SPACING.gap },
   stale: { opacity: 0.5 },
 });
