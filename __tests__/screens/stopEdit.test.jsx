@@ -5,6 +5,7 @@ import { listQueueEntries } from '../../test/database';
 import {
   buildActiveTrip,
   buildOtherVehicle,
+  buildSavedLocation,
   buildStop,
   buildVehicle,
   parseLocalTime,
@@ -22,6 +23,23 @@ describe('a new stop', () => {
     await fillFields({ Energy: '20' });
 
     expect(await saveStop(database)).toMatchObject({ kwh: 20, cost: null, endAt: null });
+  });
+
+  test('asks only for the energy when it is cleared beside two battery levels', async () => {
+    await openNewStop();
+    await fillFields({ 'Start battery': '20', 'End battery': '60', Energy: '' });
+    await pressControl('Save stop');
+
+    expect(await screen.findByText('Enter the kWh.')).toBeVisible();
+  });
+
+  test('asks for the cost of which a converted amount is typed', async () => {
+    await openNewStop();
+    await chooseOption('Currency', 'NOK');
+    await fillFields({ Energy: '50', 'Amount in USD': '25.50' });
+    await pressControl('Save stop');
+
+    expect(await screen.findByText('Enter the original cost too.')).toBeVisible();
   });
 
   test('reads a cost typed as 572,69', async () => {
@@ -149,6 +167,8 @@ describe('the odometer, after 1000 on 1 May and 1400 on 10 May', () => {
 
 describe('a stored stop', () => {
   const records = { chargingStops: [buildStop({ odometer: 73750 })] };
+  const savedLocation = buildSavedLocation();
+  const convertedStop = buildStop({ currency: 'NOK', convertedCost: 1, convertedCurrency: 'USD' });
 
   test('keeps its exact odometer when saved in km', async () => {
     const { database } = await openStoredStop({ records, settings: { unit: 'km' } });
@@ -157,8 +177,35 @@ describe('a stored stop', () => {
     expect(await saveStop(database)).toMatchObject({ kwh: 21, odometer: 73750 });
   });
 
-  test('is not written when saved untouched', async () => {
-    const { database } = await openStoredStop({ records });
+  test('keeps its exact odometer through ten saves in km', async () => {
+    const { database } = await openStoredStop({ records, settings: { unit: 'km' } });
+    for (let saveCount = 0; saveCount < 10; saveCount++) {
+      await saveStop(database);
+      await pressControl(/kWh/);
+      await screen.findByDisplayValue('118689.1');
+    }
+
+    expect(await listStoredStops(database)).toMatchObject([{ odometer: 73750 }]);
+  });
+
+  test.each([
+    [
+      'no cost at a location that has a price now',
+      { cost: null, savedLocationId: savedLocation.id },
+    ],
+    ['an estimate for another battery size', { isEnergyEstimated: true, startPct: 1, endPct: 2 }],
+    ['a foreign cost without a conversion', { currency: 'NOK' }],
+    [
+      'a conversion into an earlier currency',
+      { currency: 'NOK', convertedCost: 1, convertedCurrency: 'EUR' },
+    ],
+    ['a trip that has not arrived through sync', { tripId: 'unknown-trip' }],
+  ])('with %s is not written when saved untouched', async (_, values) => {
+    const chargingStops = [buildStop({ ...values, stationName: 'Depot' }), convertedStop];
+    const { database } = await openStoredStop(
+      { records: { chargingStops, savedLocations: [savedLocation] } },
+      /Depot/,
+    );
     await saveStop(database);
 
     expect(await listQueueEntries(database)).toEqual([]);

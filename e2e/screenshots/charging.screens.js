@@ -78,7 +78,6 @@ test('a stop at a saved location', async ({ page }) => {
 
 test('a home charge', async ({ page }) => {
   await openApp(page);
-  await captureScreen(page, 'home-shortcuts');
   await pressButton(page, 'Home charge');
   await fillFields(page, { 'End battery': '100' });
   await captureScreen(page, 'home-charge');
@@ -88,7 +87,7 @@ test('a home charge', async ({ page }) => {
 });
 
 test('a first saved location', async ({ page }) => {
-  await openApp(page, { data: 'single' });
+  await openApp(page, { data: 'single', lookups: 'fixed' });
   await pressButton(page, 'Home charge');
   await pressButton(page, 'Save charge');
   await captureScreen(page, 'home-charge-no-price');
@@ -96,7 +95,8 @@ test('a first saved location', async ({ page }) => {
   await openSavedLocations(page);
   await captureScreen(page, 'saved-locations-empty');
   await pressButton(page, 'Add location');
-  await fillFields(page, { Address: 'Larkspur Street' });
+  await fillFields(page, { Address: 'Street' });
+  await expect(page.getByRole('button', { name: /Larkspur Street/ })).toBeVisible();
   await page.getByRole('switch').click();
   await pressButton(page, 'Save location');
   await captureScreen(page, 'saved-location-new', { isTall: true });

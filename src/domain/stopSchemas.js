@@ -19,8 +19,15 @@ const energy = defineNumber()
 
 export const stopSchema = object({
   stationName: defineText(),
-  kwh: energy.required('Enter the kWh, or both battery levels.'),
-  cost: defineAmount(),
+  kwh: energy.when(['startPct', 'endPct'], (levels, schema) =>
+    schema.required(
+      levels.every(Number.isFinite) ? 'Enter the kWh.' : 'Enter the kWh, or both battery levels.',
+    ),
+  ),
+  // A conversion without its cost would count in spend, but its energy not in the price per kWh.
+  cost: defineAmount().when('convertedCost', ([convertedCost], schema) =>
+    Number.isFinite(convertedCost) ? schema.required('Enter the original cost too.') : schema,
+  ),
   convertedCost: defineAmount(),
   startPct: definePercentage(),
   endPct: compareWithField(

@@ -1,9 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { Fragment } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { getTimesForDuration } from '../../domain/stopDrafts';
 import useFormatter from '../../hooks/useFormatter';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import AppChip from '../common/AppChip';
 import DateTimeField from '../form/DateTimeField';
 import FieldRow from '../form/FieldRow';
@@ -14,10 +16,12 @@ const DURATIONS_MS = [15, 20, 30, 45, 60, 120, 240, 480].map(
 
 export default function StopTimeFields({ form: { stop, setValues } }) {
   const { formatDuration } = useFormatter();
+  // Half of a narrow screen does not hold a date and a time.
+  const Row = useIsNarrow() ? Fragment : FieldRow;
 
   return (
     <>
-      <FieldRow>
+      <Row>
         <DateTimeField
           name="startAt"
           label="Started"
@@ -28,7 +32,7 @@ export default function StopTimeFields({ form: { stop, setValues } }) {
           label="Ended"
           suggestedValue={stop.isStartAutomatic ? undefined : stop.startAt}
         />
-      </FieldRow>
+      </Row>
       <ScrollView
         horizontal
         role="group"

@@ -15,8 +15,6 @@ import useSettings from '../../hooks/useSettings';
 import { useGetStopQuery } from '../../store/stopEndpoints';
 import { useGetTripQuery } from '../../store/tripEndpoints';
 
-const TITLE = 'Charging stop';
-
 /**
  * Params: `stopId` to edit a stop. A new one optionally takes `tripId`, and `prefill`, whose
  * `station` is in the server's shape.
@@ -29,28 +27,29 @@ export default function StopEditScreen({ route }) {
   const stopQuery = useGetStopQuery(stopId ?? skipToken);
   const tripQuery = useGetTripQuery(tripId ?? skipToken);
   const station = prefill?.station;
+  const title = stopId ? 'Edit stop' : 'New stop';
 
   function renderForm(draft) {
     const filledDraft = station ? addStation(draft, station, { networks, savedLocations }) : draft;
-    return <StopForm title={TITLE} draft={filledDraft} station={station} />;
+    return <StopForm title={title} draft={filledDraft} station={station} />;
   }
 
   if (stopId) {
     return (
-      <RecordLoader title={TITLE} query={stopQuery}>
+      <RecordLoader title={title} query={stopQuery}>
         {stop => renderForm(createStoredStopDraft(stop))}
       </RecordLoader>
     );
   }
   if (tripId) {
     return (
-      <RecordLoader title={TITLE} query={tripQuery}>
+      <RecordLoader title={title} query={tripQuery}>
         {trip => renderForm(createTripStopDraft(trip, Date.now()))}
       </RecordLoader>
     );
   }
   return (
-    <DefaultVehicleGate title={TITLE}>
+    <DefaultVehicleGate title={title}>
       {vehicle => renderForm(createStopDraft({ vehicleId: vehicle.id, currency, now: Date.now() }))}
     </DefaultVehicleGate>
   );
