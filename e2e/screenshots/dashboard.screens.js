@@ -77,6 +77,7 @@ test('dashboard with only older records', async ({ page }) => {
   await pressButton(page, 'Save stop');
   await openTab(page, 'Dashboard');
   await expect(page.getByText('Nothing logged in this period')).toBeVisible();
+  await expect(page.getByText(/^Stop saved/)).toBeHidden();
   await captureScreen(page, 'dashboard-empty-period');
 });
 
