@@ -2,7 +2,14 @@ import Papa from 'papaparse';
 import XLSX from 'xlsx';
 
 import { expect, fillFields, openApp, pressButton, reloadApp, test } from './support';
-import { createBackupFile, openFromMore, restoreOnFirstRun } from './support/backups';
+import { createEmail, openSyncScreen, signIn } from './support/accountFlows';
+import {
+  createBackupFile,
+  openFromMore,
+  replaceFromBackup,
+  restoreOnFirstRun,
+  signInAndSync,
+} from './support/backups';
 import { downloadFile, uploadFile } from './support/files';
 
 /** Opens a phone with three trips of 150 mi and no stops. One trip is for business. */
@@ -75,6 +82,30 @@ test('acceptance 9: a backup restored on a fresh device has identical counts and
   await expect(otherPage.getByRole('heading', { name: 'Recent trips' })).toBeVisible();
   expect(expectedSummary.at(-1).Trips).toBeGreaterThan(100);
   expect(await exportSummary(otherPage)).toEqual(expectedSummary);
+});
+
+test('a replace while signed in leaves a second device with the backup’s totals', async ({
+  page,
+  openDevice,
+}) => {
+  test.slow();
+  const email = createEmail();
+  await openApp(page, { data: 'single' });
+  await signInAndSync(page, email);
+  await openFromMore(page, 'Backup and restore');
+  await replaceFromBackup(page, createBackupFile());
+  await openSyncScreen(page, 'Up to date');
+
+  const otherPage = await openDevice();
+  await openApp(otherPage, { data: 'empty' });
+  await openSyncScreen(otherPage, 'Sync is off');
+  await signIn(otherPage, email);
+  await expect(otherPage.getByRole('heading', { name: 'Recent trips' })).toBeVisible();
+
+  expect(await exportSummary(otherPage)).toMatchObject([
+    { Vehicle: 'Blue Ioniq' },
+    { Vehicle: 'Total', Trips: 1, 'Distance (mi)': 150, 'Charging stops': 2 },
+  ]);
 });
 
 test('the time of the last backup survives a restart', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { captureScreen, expect, fillFields, openApp, pressButton, test } from '../support';
-import { createBackupFile, openFromMore } from '../support/backups';
+import { createEmail } from '../support/accountFlows';
+import { createBackupFile, openFromMore, signInAndSync } from '../support/backups';
 import { downloadFile, uploadFile } from '../support/files';
 
 async function openReport(page, title) {
@@ -67,6 +68,17 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'restore-confirm');
 });
 
+test('restore while signed in', async ({ page }) => {
+  await openApp(page, { data: 'single' });
+  await signInAndSync(page, createEmail());
+  await openFromMore(page, 'Backup and restore');
+  await uploadFile(page, 'Choose a backup', createBackupFile());
+  await page.getByRole('radio', { name: 'Replace' }).click();
+  await captureScreen(page, 'restore-signed-in');
+  await pressButton(page, 'Restore');
+  await captureScreen(page, 'restore-signed-in-confirm');
+});
+
 test('reports', async ({ page }) => {
   await openApp(page);
   await openReport(page, 'Mileage report');
@@ -93,7 +105,7 @@ test('reports with extreme data', async ({ page }) => {
   await expect(page.getByText('Rate saved')).toBeHidden();
   await captureScreen(page, 'mileage-extreme');
   await pressButton(page, 'Back');
-  await openFromMore(page, 'Home charging report');
+  await openReport(page, 'Home charging report');
   await captureScreen(page, 'home-charging-extreme');
   await pressButton(page, 'Back');
   await openFromMore(page, 'Export');

@@ -18,6 +18,20 @@ async function openImport(page, data) {
   await page.getByRole('button', { name: /Import/ }).click();
 }
 
+/** The job continues on timers without delay, so dropping those holds it. axe needs them later. */
+function holdImportAt(page, percentage) {
+  return page.evaluate(minPercentage => {
+    const { setTimeout: setRealTimeout } = window;
+    const renderDelayMs = 100;
+    const isHeld = () =>
+      document.querySelector('[aria-label="Importing"]')?.ariaValueNow >= minPercentage;
+    window.setTimeout = (callback, delay) =>
+      delay === 0 && !window.axe
+        ? setRealTimeout(() => isHeld() || callback(), renderDelayMs)
+        : setRealTimeout(callback, delay);
+  }, percentage);
+}
+
 test('import on the first run', async ({ page }) => {
   await openImport(page, 'empty');
   await captureScreen(page, 'import-start');
@@ -104,15 +118,20 @@ test('import in progress', async ({ page }) => {
   await page.getByLabel('Battery size').last().fill('22');
   await pressButton(page, 'Show preview');
   await expect(page.getByText('First rows')).toBeVisible();
-  // The job continues on timers without delay, so dropping those holds it. axe needs them later.
-  await page.evaluate(() => {
-    const { setTimeout: setRealTimeout } = window;
-    window.setTimeout = (callback, delay) => {
-      const percentage = document.querySelector('[aria-label="Importing"]')?.ariaValueNow;
-      return delay === 0 && percentage > 20 && !window.axe ? 0 : setRealTimeout(callback, delay);
-    };
-  });
+  await holdImportAt(page, 20);
   await pressButton(page, 'Import 5,000 charges');
   await expect(page.getByRole('progressbar', { name: 'Importing' })).toContainText(/[2-7]\d%/);
   await captureScreen(page, 'import-progress');
+});
+
+test('import in its final batch', async ({ page }) => {
+  await openImport(page, 'single');
+  await chooseCsv(page, 'tessieDrives.csv');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Show preview');
+  await expect(page.getByText('First rows')).toBeVisible();
+  await holdImportAt(page, 80);
+  await pressButton(page, 'Import 2 trips');
+  await expect(page.getByText('Last step')).toBeVisible();
+  await captureScreen(page, 'import-final-batch');
 });

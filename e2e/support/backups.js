@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
+import { expectSyncStatus, openSyncScreen, signIn } from './accountFlows';
 import { openTab, pressButton } from './controls';
 import { uploadFile } from './files';
 
@@ -21,12 +22,24 @@ export async function openFromMore(page, title) {
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
 }
 
-/** Restores `file` with Replace, from the first-run screen. */
-export async function restoreOnFirstRun(page, file) {
-  await pressButton(page, 'Restore a backup');
+/** Ends on the More tab. */
+export async function signInAndSync(page, email) {
+  await openSyncScreen(page, 'Sync is off');
+  await signIn(page, email);
+  await expectSyncStatus(page, 'Up to date');
+  await pressButton(page, 'Back');
+}
+
+/** Starts on the backup screen. */
+export async function replaceFromBackup(page, file) {
   await uploadFile(page, 'Choose a backup', file);
   await page.getByRole('radio', { name: 'Replace' }).click();
   await pressButton(page, 'Restore');
   await pressButton(page, 'Replace');
   await expect(page.getByText('Backup restored')).toBeVisible();
+}
+
+export async function restoreOnFirstRun(page, file) {
+  await pressButton(page, 'Restore a backup');
+  await replaceFromBackup(page, file);
 }

@@ -1,19 +1,17 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
-import { pressButton } from './controls';
+import { uploadFile } from './files';
 
 const FILE_DIRECTORY = path.resolve(__dirname, '../../test/importFiles');
 
 /** Starts on the import's first step. `file` is a name in test/importFiles or `{ name, text }`. */
-export async function chooseCsv(page, file) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a CSV file');
-  const chooser = await chooserPromise;
-  await chooser.setFiles(
+export function chooseCsv(page, file) {
+  const pickedFile =
     typeof file === 'string'
-      ? path.join(FILE_DIRECTORY, file)
-      : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) },
-  );
+      ? { name: file, buffer: fs.readFileSync(path.join(FILE_DIRECTORY, file)) }
+      : { name: file.name, buffer: Buffer.from(file.text) };
+  return uploadFile(page, 'Choose a CSV file', pickedFile);
 }
 
 export async function assignColumn(page, header, fieldLabel) {

@@ -57,11 +57,11 @@ export default function RestoreView({ backup, hasRecords, onClose }) {
           isDisabled={job.progress !== null}
           onChange={setMode}
         />
+      </ScrollContent>
+      <JobFooter job={job} isStaged isCancelable={false} describeError={describeRestoreError}>
         {mode === 'replace' && isSignedIn && (
           <Notice tone="warning" message="You’re signed in, so this changes all your devices." />
         )}
-      </ScrollContent>
-      <JobFooter job={job} isStaged isCancelable={false} describeError={describeRestoreError}>
         <AppButton
           label="Restore"
           icon="backup-restore"

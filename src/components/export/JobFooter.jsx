@@ -5,7 +5,7 @@ import TextButton from '../common/TextButton';
 import FooterBar from '../layout/FooterBar';
 
 const RUNNING_MESSAGE = 'Keep Wattmile open.';
-const FINAL_BATCH_MESSAGE = 'Last step. A large file can take a few minutes. Keep Wattmile open.';
+const FINAL_BATCH_MESSAGE = 'Last step, and the longest. Keep Wattmile open.';
 
 /**
  * Shows the progress or failure of `job`, from useFileJob. `children` start it while it is idle.
