@@ -9,7 +9,7 @@ import Skeleton from '../common/Skeleton';
 const MIN_SEARCH_LENGTH = 2;
 const ERROR_MESSAGES = { default: 'Needs connection. The search didn’t go through.' };
 
-export default function AddressResults({ searchText, near, onSelect }) {
+export default function AddressResults({ searchText, near, maxCount, onSelect }) {
   const debouncedText = useDebouncedValue(searchText);
   const query = useSearchAddressesQuery(
     { q: debouncedText, lat: near?.lat, lng: near?.lng },
@@ -56,7 +56,7 @@ export default function AddressResults({ searchText, near, onSelect }) {
   }
   return (
     <>
-      {query.data.map(renderPlace)}
+      {query.data.slice(0, maxCount).map(renderPlace)}
       <DataCredit hasAddresses />
     </>
   );

@@ -29,6 +29,7 @@ export default function PositionField() {
         <AddressResults
           searchText={address?.trim() ?? ''}
           near={savedLocations.find(hasPosition)}
+          maxCount={4}
           onSelect={choosePlace}
         />
       )}
