@@ -1,8 +1,8 @@
+import { openTestDatabase } from './sqlite';
 import { migrateDatabase } from '../src/database/migrateDatabase';
 import { buildInsertStatements } from '../src/database/records';
 import { TABLES } from '../src/database/tables';
 import { wrapInWriteMode, WRITE_MODES } from '../src/database/writeMode';
-import { openTestDatabase } from './sqlite';
 
 /** Stores `{ vehicles, trips, … }` as if pulled: `updatedAt` stays and nothing is queued. */
 export function insertRecords(database, records, mode = WRITE_MODES.remote) {

@@ -5,7 +5,7 @@ import { listTrips } from './trips';
 import { groupBy } from '../domain/arithmetic';
 
 // More lines than this cannot be told apart, and each is a native view.
-export const MAX_MAP_TRIP_COUNT = 300;
+const MAX_MAP_TRIP_COUNT = 300;
 
 function listStopsOfTrips(database, trips) {
   return queryRecords(

@@ -2,7 +2,7 @@ import { sumBy } from './arithmetic';
 import { findFastestConnector } from './chargerPower';
 import { convertToMiles } from './units';
 
-export const TARGET_PCT = 80;
+const TARGET_PCT = 80;
 
 const FULL_PCT = 100;
 const MINUTES_PER_HOUR = 60;

@@ -18,7 +18,7 @@ export function formatStationDistance(distanceKm, { unit, formatNumber, formatDi
 }
 
 /** Returns the power of a connector, its level when the source gives no power, or undefined. */
-export function describeConnectorPower({ kw, level }, { formatPower }) {
+function describeConnectorPower({ kw, level }, { formatPower }) {
   return kw === null ? LEVEL_NAMES[level] : formatPower(kw);
 }
 

@@ -18,11 +18,11 @@ const MIN_QUERY_LENGTH = 2;
 /** The nearest address, else the nearest street, else "Near" a town. */
 export async function findAddress(pool, position) {
   const places = await findNearestMapPlaces(pool, position, STREET_RADIUS_KM);
-  const place =
+  const bestMatch =
     places.find(({ kind, distanceKm }) => kind === 'address' && distanceKm <= ADDRESS_RADIUS_KM) ??
     places.find(({ kind }) => kind === 'street');
-  if (place) {
-    return place.label;
+  if (bestMatch) {
+    return bestMatch.label;
   }
   const townLabel = await findNearestTownLabel(pool, position);
   if (!townLabel) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import TextButton from '../common/TextButton';
 import ActiveTripBanner from './ActiveTripBanner';
+import TextButton from '../common/TextButton';
 
 const FOLDED_BANNER_COUNT = 2;
 
