@@ -47,9 +47,9 @@ export async function backfillAddresses({ api, database, signal, onChange }) {
       return;
     }
     const locations = groups.shift();
-    const place = await findPlace(api, locations[0], signal);
-    if (place) {
-      await completeLocations(database, locations, place);
+    const match = await findPlace(api, locations[0], signal);
+    if (match) {
+      await completeLocations(database, locations, match);
       onChange();
     } else {
       await recordEmptyLookup(database, locations[0].lookupKey);

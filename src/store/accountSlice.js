@@ -26,7 +26,7 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { mergeAccountState } = accountSlice.actions;
+const { mergeAccountState } = accountSlice.actions;
 export const { selectAccountState, selectIsOwnerDifferent, selectIsSignedIn } =
   accountSlice.selectors;
 

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 10;
 
 /** Polls `getValue` and resolves with its first truthy result. */

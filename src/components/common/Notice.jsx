@@ -49,5 +49,10 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   text: { flex: 1, gap: 2 },
   inlineAction: { marginVertical: -8 },
-  actionBelow: { alignSelf: 'flex-start', marginTop: -6, marginBottom: -10 },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -6,
+    marginBottom: -10,
+  },
 });

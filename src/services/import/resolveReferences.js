@@ -8,18 +8,18 @@ import { getVehicleName } from '../../domain/vehicleSchema';
 /** Returns a Map from each vehicle key of the file to a stored vehicle or a new one. */
 export function resolveVehicles({ survey, questions, context }, answers) {
   function resolveVehicle(reference) {
-    const answer = answers.vehicles[questions.vehicles.indexOf(reference)];
-    if (!answer) {
+    const choice = answers.vehicles[questions.vehicles.indexOf(reference)];
+    if (!choice) {
       return findReferencedVehicle(reference, context.vehicles);
     }
-    if (answer.vehicleId) {
-      return context.vehicles.find(vehicle => vehicle.id === answer.vehicleId);
+    if (choice.vehicleId) {
+      return context.vehicles.find(vehicle => vehicle.id === choice.vehicleId);
     }
     return createRecord(TABLES.vehicles, {
       id: reference.id,
       vin: reference.vin,
-      name: getVehicleName(answer),
-      batteryKwh: answer.batteryKwh,
+      name: getVehicleName(choice),
+      batteryKwh: choice.batteryKwh,
       createdAt: Date.now(),
     });
   }
