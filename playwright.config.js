@@ -11,6 +11,7 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -28,7 +28,7 @@ test('a position outside the region is not reported as a lost connection', async
     Promise.reject(new AppError('outside_region', 'HTTP status 422')),
   );
 
-  expect(await screen.findByText('Outside the covered region')).toBeVisible();
+  expect(await screen.findByText('Outside the covered area')).toBeVisible();
 });
 
 test('a search that never answers does not delay the save', async () => {

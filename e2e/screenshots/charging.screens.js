@@ -42,7 +42,7 @@ test('the outcomes of Detect', async ({ page }) => {
   await captureScreen(page, 'stop-no-station');
   await setLocation(page, { lat: 10, lng: 10 });
   await pressButton(page, 'Detect');
-  await expect(page.getByText('Outside the covered region')).toBeVisible();
+  await expect(page.getByText('Outside the covered area')).toBeVisible();
   await captureScreen(page, 'stop-outside-region');
   await setNetwork(page, 'offline');
   await setLocation(page, AT_UNKNOWN_OPERATOR);

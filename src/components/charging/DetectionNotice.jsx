@@ -12,7 +12,7 @@ function describeResult({ station, error, isDetected }, formatter) {
   if (error?.code === 'outside_region') {
     return {
       icon: 'map-marker-question-outline',
-      title: 'Outside the covered region',
+      title: 'Outside the covered area',
       message: MANUAL_ENTRY_MESSAGE,
     };
   }

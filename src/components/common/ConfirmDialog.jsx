@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import AppText from './AppText';
 import TextButton from './TextButton';
 import { RADIUS } from '../../config/theme';
 import useModalPresence from '../../hooks/useModalPresence';
+
+// At a large font scale the message scrolls, so that the buttons stay on screen.
+const MAX_MESSAGE_HEIGHT_FRACTION = 0.4;
 
 export default function ConfirmDialog({
   title,
@@ -14,6 +17,7 @@ export default function ConfirmDialog({
   isDestructive = false,
   onAnswer,
 }) {
+  const { height: windowHeight } = useWindowDimensions();
   useModalPresence();
   return (
     <Portal>
@@ -22,7 +26,9 @@ export default function ConfirmDialog({
           <AppText variant="headlineSmall" role="heading">
             {title}
           </AppText>
-          <AppText color="onSurfaceVariant">{message}</AppText>
+          <ScrollView style={{ maxHeight: windowHeight * MAX_MESSAGE_HEIGHT_FRACTION }}>
+            <AppText color="onSurfaceVariant">{message}</AppText>
+          </ScrollView>
           <View style={styles.actions}>
             <TextButton label={cancelLabel} onPress={() => onAnswer(false)} />
             <TextButton

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { getMonthPeriod } from '../../domain/periods';
@@ -40,6 +40,7 @@ export default function MonthList({
 }) {
   const { formatMonth } = useFormatter();
   const defaultClearance = useBottomClearance();
+  const paddingBottom = bottomClearance ?? defaultClearance;
   const items = useMemo(() => createListItems(query.data?.pages ?? []), [query.data]);
 
   function renderItem({ item }) {
@@ -59,16 +60,20 @@ export default function MonthList({
 
   function renderList() {
     if (items.length === 0) {
-      return listFilter.isFiltered ? (
-        <EmptyState
-          icon="magnify"
-          tone="info"
-          title="Nothing matches"
-          message="Try other words, dates or filters."
-          action={{ label: 'Clear filters', tone: 'info', onPress: listFilter.clearFilter }}
-        />
-      ) : (
-        <EmptyState {...emptyState} />
+      const noMatchState = {
+        icon: 'magnify',
+        tone: 'info',
+        title: 'Nothing matches',
+        message: 'Try other words, dates or filters.',
+        action: { label: 'Clear filters', tone: 'info', onPress: listFilter.clearFilter },
+      };
+      return (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.emptyContent, { paddingBottom }]}
+        >
+          <EmptyState {...(listFilter.isFiltered ? noMatchState : emptyState)} />
+        </ScrollView>
       );
     }
     return (
@@ -82,10 +87,7 @@ export default function MonthList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: SPACING.screen,
-          paddingBottom: bottomClearance ?? defaultClearance,
-        }}
+        contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingBottom }}
         ListHeaderComponent={header}
         ListFooterComponent={query.hasNextPage ? <Skeleton rowCount={1} /> : null}
         onEndReachedThreshold={2}
@@ -102,7 +104,8 @@ export default function MonthList({
 }
 
 const styles = StyleSheet.create({
-  month: { paddingTop: 4, paddingBottom: 2 },
+  month: { paddingTop: 4, paddingBottom: 4 },
+  emptyContent: { flexGrow: 1 },
   totals: { flexShrink: 1 },
   record: { paddingBottom: 8 },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import useFormatter from '../../hooks/useFormatter';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useVehicles from '../../hooks/useVehicles';
 import { joinDetails } from '../../utils/text';
 import { getPurposeOption, getTripTitle } from '../../utils/tripText';
@@ -11,11 +12,12 @@ export default function TripRow({ trip }) {
   const navigation = useNavigation();
   const { formatDate, formatCount, formatDistance, formatEfficiency } = useFormatter();
   const { vehicles, getVehicle } = useVehicles();
+  const isNarrow = useIsNarrow();
   const vehicle = getVehicle(trip.vehicleId);
 
   return (
     <ListRow
-      leading={<IconTile icon={getPurposeOption(trip.purpose).icon} />}
+      leading={!isNarrow && <IconTile icon={getPurposeOption(trip.purpose).icon} />}
       title={getTripTitle(trip)}
       subtitle={joinDetails(
         formatDate(trip.startAt),
